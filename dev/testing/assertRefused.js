@@ -1,0 +1,5 @@
+import assert from 'node:assert/strict'
+
+export function assertRefused(response, status, message) {
+  assert.deepEqual({ status: response.status, message: response.body.message }, { status, message })
+}

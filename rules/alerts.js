@@ -1,0 +1,34 @@
+import { Refusal } from './Refusal.js'
+import { isOwnerOrWearer } from './roles.js'
+
+export const CLOSE_REASONS = ['rescued', 'falseAlarm', 'other']
+
+export function isOpen(alert) {
+  return alert.state !== 'closed'
+}
+
+export function beaconState({ poweredOn, openAlerts }) {
+  if (openAlerts.length > 0) return 'alert'
+  return poweredOn ? 'on' : 'off'
+}
+
+export function mayOpenAlert({ type, openAlerts }) {
+  if (openAlerts.some(alert => alert.type === type)) return false
+  if (type === 'manual') return openAlerts.every(alert => alert.state === 'acknowledged')
+  return true
+}
+
+export function closeReasonsFor(roles) {
+  return isOwnerOrWearer(roles) ? CLOSE_REASONS : ['rescued']
+}
+
+export function checkMayAcknowledge(roles) {
+  if (!roles.includes('referent'))
+    throw new Refusal(403, 'Only a referent can acknowledge an alert')
+}
+
+export function checkMayClose(roles, reason) {
+  if (!closeReasonsFor(roles).includes(reason)) {
+    throw new Refusal(403, 'A referent can only close an alert as rescued')
+  }
+}

@@ -1,0 +1,3 @@
+export function isOwnerOrWearer(roles) {
+  return roles.includes('owner') || roles.includes('wearer')
+}

@@ -1,0 +1,64 @@
+import { userInfo } from 'node:os'
+
+import pg from 'pg'
+
+import { SECOND_MS } from '../../rules/time.js'
+
+const CONNECT_TIMEOUT_MS = 10 * SECOND_MS
+
+// By default pg shifts a `date` by the time zone and gives a bigint as text. Ours all fit a number.
+pg.types.setTypeParser(pg.types.builtins.DATE, String)
+pg.types.setTypeParser(pg.types.builtins.INT8, Number)
+
+// As in psql, an address without a user means the system account. pg alone only looks at $USER.
+pg.defaults.user ??= userInfo().username
+
+export function openDatabase(url, log) {
+  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS })
+
+  // A cut connection emits an error, which would end the process if nothing listened.
+  const logLoss = error => log.warn({ err: error }, 'Database connection lost')
+  pool.on('error', logLoss)
+  pool.on('connect', client => client.on('error', logLoss))
+
+  return {
+    ...queriesOn(pool),
+    pool,
+    transaction: work => runTransaction(pool, work),
+    close: () => pool.end()
+  }
+}
+
+/** Runs `work` with a context whose `db` is one transaction. */
+export function inTransaction(context, work) {
+  return context.db.transaction(db => work({ ...context, db }))
+}
+
+function queriesOn(connection) {
+  async function rows(text, values) {
+    const result = await connection.query(text, values)
+    return result.rows
+  }
+
+  async function row(text, values) {
+    const [first = null] = await rows(text, values)
+    return first
+  }
+
+  return { rows, row }
+}
+
+async function runTransaction(pool, work) {
+  const client = await pool.connect()
+  try {
+    await client.query('BEGIN')
+    const result = await work(queriesOn(client))
+    await client.query('COMMIT')
+    return result
+  } catch (error) {
+    await client.query('ROLLBACK')
+    throw error
+  } finally {
+    client.release()
+  }
+}
