@@ -1,0 +1,16 @@
+import { createListeners } from '../../src/tools/listeners'
+
+/** A PushService that emits `{ alertId, type, beaconId, event }` on demand. */
+export function createFakePush() {
+  const messages = createListeners()
+  const taps = createListeners()
+
+  return {
+    register: async () => 'fake-push-token',
+    onMessage: messages.add,
+    onOpen: taps.add,
+
+    receive: messages.tell,
+    tap: taps.tell
+  }
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next'
+
+import NotLoaded from '../components/NotLoaded'
+import Page from '../components/Page'
+import CallButtons from './components/CallButtons'
+import ClosedAlert from './components/ClosedAlert'
+import OpenAlert from './components/OpenAlert'
+import { useAlert } from './useAlert'
+
+export default function AlertScreen({ route }) {
+  const { t } = useTranslation()
+  const { query, beacon, openAlert, closedAlert } = useAlert(route.params)
+
+  if (closedAlert) return <ClosedAlert alert={closedAlert} beacon={beacon} />
+  if (openAlert) return <OpenAlert alert={openAlert} beacon={beacon} />
+  return (
+    <Page isAlert title={t('alert.title')} actions={<CallButtons />}>
+      <NotLoaded query={query} />
+    </Page>
+  )
+}

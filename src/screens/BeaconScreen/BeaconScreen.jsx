@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next'
+
+import { wearerWords } from '../../tools/beaconWords'
+import AlertLink from '../components/AlertLink'
+import BeaconGone from '../components/BeaconGone'
+import Page from '../components/Page'
+import PageScroll from '../components/PageScroll'
+import StaleNotice from '../components/StaleNotice'
+import { useBeacon } from '../hooks/useBeacon'
+import BeaconMap from './components/BeaconMap'
+import BeaconSummary from './components/BeaconSummary'
+
+export default function BeaconScreen({ route }) {
+  const { t } = useTranslation()
+  const beacon = useBeacon(route.params.beaconId)
+
+  if (!beacon) return <BeaconGone />
+  return (
+    <Page title={beacon.name} subtitle={wearerWords(t, beacon)}>
+      <PageScroll>
+        {beacon.openAlerts.map(alert => (
+          <AlertLink key={alert.id} alert={alert} />
+        ))}
+        <StaleNotice isBanner beacon={beacon} />
+        <BeaconMap beacon={beacon} />
+        <BeaconSummary beacon={beacon} />
+      </PageScroll>
+    </Page>
+  )
+}

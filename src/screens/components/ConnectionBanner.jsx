@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+
+import { MINUTE_MS } from '../../../rules/time'
+import { beaconsApi } from '../../store/api'
+import { selectUpdatedAt } from '../../store/cache'
+import { selectIsOffline } from '../../store/connection'
+import { selectServerTime } from '../../store/time'
+import { Notice } from '../../ui'
+import { useTimeWords } from '../hooks/useTimeWords'
+
+const OUTDATED_AFTER_MS = 5 * MINUTE_MS
+
+const selectBeaconsRequest = beaconsApi.endpoints.beacons.select()
+
+/** Says when the screen shows cached data: offline, or old and still waiting for the server. */
+export default function ConnectionBanner() {
+  const { t } = useTranslation()
+  const { moment } = useTimeWords()
+  const isOffline = useSelector(selectIsOffline)
+  const isCatchingUp = useSelector(selectIsCatchingUp)
+  const updatedAt = useSelector(selectUpdatedAt)
+
+  if (!isOffline && !isCatchingUp) return null
+  return (
+    <Notice
+      isBanner
+      tone="offline"
+      icon={isOffline ? 'cloud-off-outline' : 'cloud-sync-outline'}
+      lead={isOffline ? t('connection.offline') : t('connection.updating')}
+      text={updatedAt && t('connection.lastUpdated', { time: moment(updatedAt) })}
+    />
+  )
+}
+
+function selectIsCatchingUp(state) {
+  const updatedAt = selectUpdatedAt(state)
+  const isOutdated = updatedAt !== null && selectServerTime(state) - updatedAt > OUTDATED_AFTER_MS
+  return isOutdated && selectBeaconsRequest(state).isLoading
+}

@@ -1,0 +1,27 @@
+import { RefreshControl, ScrollView } from 'react-native'
+
+import { useStyles } from '../../styles/useStyles'
+import { usePullToRefresh } from '../hooks/usePullToRefresh'
+
+/** A page's content: it fills the page, scrolls when it is taller, and refreshes on a pull. */
+export default function PageScroll({ isPadded, children }) {
+  const styles = useStyles(stylesFor)
+  const pullToRefresh = usePullToRefresh()
+
+  return (
+    <ScrollView
+      contentContainerStyle={[styles.content, isPadded && styles.padded]}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<RefreshControl {...pullToRefresh} />}
+    >
+      {children}
+    </ScrollView>
+  )
+}
+
+function stylesFor({ grid }) {
+  return {
+    content: { flexGrow: 1 },
+    padded: { gap: grid(1.5), padding: grid(2) }
+  }
+}

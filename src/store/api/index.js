@@ -1,0 +1,5 @@
+export * from './actions/sendRequest'
+export * from './actions/sendWithRetries'
+export * from './alertsApi'
+export * from './api'
+export * from './beaconsApi'

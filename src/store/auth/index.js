@@ -1,0 +1,4 @@
+export * from './actions/restoreSession'
+export * from './actions/signIn'
+export * from './authSlice'
+export * from './forgetSessionOnSignOut'

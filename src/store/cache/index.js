@@ -1,0 +1,3 @@
+export * from './cacheSlice'
+export * from './selectors'
+export * from './storedCache'

@@ -1,0 +1,26 @@
+const NO_FIXES = []
+
+export function selectProfile(state) {
+  return state.cache.profile
+}
+
+/** Null until the list has been loaded once. */
+export function selectBeacons(state) {
+  return state.cache.beacons
+}
+
+export function selectBeacon(state, beaconId) {
+  return selectBeacons(state)?.find(beacon => beacon.id === beaconId)
+}
+
+export function selectTrack(state, beaconId) {
+  return state.cache.tracksByBeacon[beaconId] ?? NO_FIXES
+}
+
+export function selectAlertDetails(state, alertId) {
+  return state.cache.alertDetailsById[alertId]
+}
+
+export function selectUpdatedAt(state) {
+  return state.cache.updatedAt
+}

@@ -1,0 +1,33 @@
+import { configureStore } from '@reduxjs/toolkit'
+import { PERSIST, persistStore, REHYDRATE } from 'redux-persist'
+
+import { api } from './api'
+import { authReducer, forgetSessionOnSignOut } from './auth'
+import { storedCacheReducer } from './cache'
+import { connectionReducer } from './connection'
+import { rescueReducer } from './rescue'
+import { storedTimeReducer } from './time'
+
+export function createStore(services) {
+  const store = configureStore({
+    reducer: {
+      api: api.reducer,
+      auth: authReducer,
+      cache: storedCacheReducer(services.storage),
+      connection: connectionReducer,
+      rescue: rescueReducer,
+      time: storedTimeReducer(services.storage)
+    },
+    middleware: getDefaults =>
+      getDefaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: { ignoreState: true, ignoredActions: [PERSIST, REHYDRATE] }
+      }).concat(api.middleware, forgetSessionOnSignOut(services)),
+    enhancers: getDefaults => getDefaults({ autoBatch: { type: 'tick' } })
+  })
+
+  // Nothing waits for the stored state: slow storage must not stand between a user and a call.
+  persistStore(store)
+  return store
+}

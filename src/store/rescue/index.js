@@ -1,0 +1,2 @@
+export * from './actions/calls'
+export * from './rescueSlice'

@@ -1,0 +1,8 @@
+export function firstName(displayName) {
+  return displayName.split(' ')[0]
+}
+
+export function initials(displayName) {
+  const firstLetters = displayName.split(' ').map(word => Array.from(word)[0])
+  return firstLetters.slice(0, 2).join('').toUpperCase()
+}

@@ -1,0 +1,41 @@
+import { format } from 'date-fns/format'
+import { isSameDay } from 'date-fns/isSameDay'
+import { isSameYear } from 'date-fns/isSameYear'
+import { enGB } from 'date-fns/locale/en-GB'
+import { fr } from 'date-fns/locale/fr'
+
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../rules/time'
+
+const DATE_LOCALES = { en: enGB, fr }
+
+/** Puts times into words as of `now`, in the phone's time zone. */
+export function timeWords({ t, language, now }) {
+  const formatAs = (time, pattern) => format(time, pattern, { locale: DATE_LOCALES[language] })
+
+  function age(time) {
+    const ageMs = now - time
+    if (ageMs < MINUTE_MS) return t('time.justNow')
+    if (ageMs >= DAY_MS) return t('time.daysAgo', { count: Math.floor(ageMs / DAY_MS) })
+    return t('time.ago', { duration: duration(ageMs) })
+  }
+
+  function duration(durationMs) {
+    const hours = Math.floor(durationMs / HOUR_MS)
+    const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS)
+    if (hours === 0) return t('time.minutes', { minutes })
+    if (minutes === 0) return t('time.hours', { hours })
+    return t('time.hoursAndMinutes', { hours, minutes })
+  }
+
+  function date(time) {
+    return formatAs(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy')
+  }
+
+  // A bare time of day would pass for today's, so any other day comes with its date.
+  function moment(time) {
+    const clockTime = formatAs(time, 'HH:mm')
+    return isSameDay(time, now) ? clockTime : t('time.onDate', { clockTime, date: date(time) })
+  }
+
+  return { age, duration, date, moment }
+}
