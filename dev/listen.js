@@ -1,8 +1,8 @@
 import { once } from 'node:events'
 
-/** Serves an Express app on loopback, on a free port unless one is given. */
-export async function listen(app, port = 0) {
-  const server = app.listen(port, '127.0.0.1')
+/** Serves an Express app on a free loopback port. */
+export async function listen(app) {
+  const server = app.listen(0, '127.0.0.1')
   await once(server, 'listening')
 
   return {

@@ -6,7 +6,7 @@ import { listen } from '../listen.js'
 const AUDIENCE = 'vigie-dev'
 
 /** Stands in for Google and Apple: it signs an ID token with whatever claims it is asked for. */
-export async function startIdentityProvider({ port } = {}) {
+export async function startIdentityProvider() {
   const issuer = new OAuth2Issuer()
   await issuer.keys.generate('RS256')
 
@@ -22,7 +22,7 @@ export async function startIdentityProvider({ port } = {}) {
     response.json({ idToken: await idTokenFor(request.body) })
   })
 
-  const { url, stop } = await listen(app, port)
+  const { url, stop } = await listen(app)
   issuer.url = url
 
   const settings = { issuers: [url], audiences: [AUDIENCE], jwksUrl: `${url}/jwks` }

@@ -1,8 +1,8 @@
 import { startIdentityProvider } from './identityProvider.js'
 
 /** Starts every outside service on loopback. `settings` points a real server at them. */
-export async function startOutside({ identityPort } = {}) {
-  const identity = await startIdentityProvider({ port: identityPort })
+export async function startOutside() {
+  const identity = await startIdentityProvider()
 
   return {
     identity,

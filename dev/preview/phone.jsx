@@ -1,0 +1,49 @@
+import { createRoot } from 'react-dom/client'
+
+import { DEFAULT_SEA_RESCUE_NUMBER } from '../../rules/emergencyNumbers'
+import App from '../../src/App'
+import { appState } from '../../src/platform/appState'
+import { clock } from '../../src/platform/clock'
+import ChartMap from '../standIns/ChartMap'
+import Chooser from '../standIns/Chooser'
+import { createConnection } from '../standIns/connection'
+import { createDialer } from '../standIns/dialer'
+import { createKeychain } from '../standIns/keychain'
+import { createFakePush } from '../standIns/push'
+import { createStorage } from '../standIns/storage'
+import { createTestLogins } from '../standIns/testLogins'
+
+function showInPanel(title, text) {
+  const detail = { at: Date.now(), title, text }
+  window.parent.dispatchEvent(new CustomEvent('phoneEvent', { detail }))
+}
+
+const apiUrl = `${location.origin}/api`
+const connection = createConnection()
+
+// With sessionStorage, each tab is a phone of its own.
+const services = {
+  apiUrl,
+  seaRescueNumber: DEFAULT_SEA_RESCUE_NUMBER,
+  appState,
+  clock,
+  connection,
+  dialer: createDialer(number => showInPanel(`Dialled ${number}`)),
+  keychain: createKeychain(sessionStorage),
+  locale: {
+    language: navigator.language.startsWith('fr') ? 'fr' : 'en',
+    country: 'FR',
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone
+  },
+  push: createFakePush(),
+  signInProviders: createTestLogins('/identity'),
+  storage: createStorage(sessionStorage),
+  MapView: ChartMap
+}
+
+createRoot(document.getElementById('app')).render(
+  <>
+    <App services={services} />
+    <Chooser />
+  </>
+)

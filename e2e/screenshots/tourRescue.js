@@ -1,0 +1,18 @@
+export async function tourRescue({ signInAs, press, shoot }, { fleet }) {
+  const [kite] = fleet
+  await kite.beacon.press()
+
+  await signInAs('Claire Martin')
+  await shoot('home', 'alertTypes.manual')
+
+  await press('Kite bracelet')
+  await shoot('alert', 'alert.notAcknowledged')
+
+  await press('alert.acknowledge')
+  await press('alert.close.open')
+  await press('alert.close.reasons.rescued', 'radio')
+  await shoot('alert-closing', 'alert.close.title')
+
+  await press('alert.close.confirm')
+  await shoot('alert-closed', 'alert.closedAs.rescued')
+}
