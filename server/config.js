@@ -43,7 +43,9 @@ export const storageSettings = z.object({
 export const serverSettings = storageSettings.extend({
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
-  SIGN_IN_PROVIDERS: json.pipe(z.record(z.string(), signInProvider))
+  SIGN_IN_PROVIDERS: json.pipe(z.record(z.string(), signInProvider)),
+  SMS_GATEWAY_URL: addressWithTls('http'),
+  SMS_INBOUND_SECRET: z.string().min(1)
 })
 
 /** Throws an error that names each missing or malformed setting, and never shows a value. */

@@ -12,6 +12,8 @@ function readWith(changes) {
     DATABASE_URL: 'postgres://db.example.org/vigie',
     BEACON_KEYS_SECRET: 'ab'.repeat(32),
     SIGN_IN_PROVIDERS: providersAt('https://id.example.org/keys'),
+    SMS_GATEWAY_URL: 'https://sms.example.org/cgi-bin/sendsms?username=vigie&password=secret',
+    SMS_INBOUND_SECRET: 'secret',
     ...changes
   })
 }

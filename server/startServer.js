@@ -3,21 +3,44 @@ import { once } from 'node:events'
 import { createGuessLimits } from './accounts/guessLimits.js'
 import { createIdentityCheck } from './accounts/identityCheck.js'
 import { createApp } from './app.js'
+import { sendCommandBySms } from './beacons/commandBySms.js'
 import { openDatabase } from './db/database.js'
+import { openJobQueue } from './db/jobQueue.js'
 import { migrate } from './db/migrate.js'
+import { listenForSignals } from './db/signals.js'
+import { createSmsGateway } from './gateways/sms.js'
+
+// Each queue has its own worker, so that a gateway that hangs holds up no other.
+const JOB_HANDLERS = {
+  command: sendCommandBySms
+}
 
 /** Migrates the database and serves. Every use case gets the `context` that is built here. */
 export async function startServer({ config, log, now = () => new Date() }) {
   await migrate(config.DATABASE_URL)
+
+  // Jobs have a pool of their own, so that a flood of requests cannot delay an alert's messages.
   const db = openDatabase(config.DATABASE_URL, log)
+  const jobDb = openDatabase(config.DATABASE_URL, log)
+  const signals = await listenForSignals(config.DATABASE_URL, log)
+  const jobs = await openJobQueue({ db: jobDb, signals, log }, Object.keys(JOB_HANDLERS))
 
   const context = {
     config,
     log,
     now,
     db,
+    jobs,
     guessLimits: createGuessLimits(db.pool),
-    checkIdentity: createIdentityCheck(config.SIGN_IN_PROVIDERS)
+    checkIdentity: createIdentityCheck(config.SIGN_IN_PROVIDERS),
+    gateways: {
+      sms: createSmsGateway(config)
+    }
+  }
+
+  const jobContext = { ...context, db: jobDb }
+  for (const [queue, handle] of Object.entries(JOB_HANDLERS)) {
+    jobs.work(queue, data => handle(jobContext, data))
   }
 
   const httpServer = createApp(context).listen(config.PORT, config.HOST)
@@ -26,7 +49,8 @@ export async function startServer({ config, log, now = () => new Date() }) {
   /** Finishes the work in hand. */
   async function stop() {
     await once(httpServer.close(), 'close')
-    await db.close()
+    await jobs.stop()
+    await Promise.all([signals.close(), db.close(), jobDb.close()])
   }
 
   return { url: `http://${config.HOST}:${httpServer.address().port}`, context, stop }

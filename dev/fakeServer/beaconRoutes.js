@@ -1,10 +1,11 @@
 import { Router } from 'express'
 
 import { compactLabel } from '../../rules/boxLabel.js'
-import { linkInput } from '../../rules/inputs/beacons.js'
+import { linkInput, settingsInput } from '../../rules/inputs/beacons.js'
 import { parseInput } from '../../rules/inputs/parseInput.js'
 import { parseTimeWindow } from '../../rules/inputs/timeWindow.js'
 import { Refusal } from '../../rules/Refusal.js'
+import { changeSettings } from '../../rules/settings.js'
 import { checkPositionVisible, isFixVisible } from '../../rules/visibility.js'
 import { addMember, beaconsOf, findBeacon, holderOf, viewOfBeacon } from './records.js'
 
@@ -36,6 +37,20 @@ export function beaconRoutes(records, now) {
 
     const fixes = beacon.fixes.filter(fix => isWithin(timeWindow, fix.fixAt))
     response.json(fixes.filter(fix => isFixVisible(view, fix)))
+  })
+
+  router.put('/beacons/:beaconId/settings', (request, response) => {
+    const { user } = request
+    const changes = parseInput(settingsInput, request.body)
+    const beacon = findBeacon(records, request)
+    beacon.settings = {
+      ...changeSettings(viewOfBeacon(beacon, user), changes),
+      version: beacon.settings.version + 1,
+      updatedAt: now(),
+      updatedBy: user.id,
+      updatedByName: user.displayName
+    }
+    response.json(viewOfBeacon(beacon, user).settings)
   })
 
   return router

@@ -71,6 +71,7 @@ export async function startFakeServer() {
     idTokenFor,
     addAccount,
     addBeacon,
+    reset: () => clock.set(NOON),
     stop,
 
     // A route is a method and a path, such as 'GET /beacons'.

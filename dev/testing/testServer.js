@@ -4,11 +4,13 @@ import { encodeReport } from '../../server/fixes/protocol/frames.js'
 import { createLog } from '../../server/log.js'
 import { startServer } from '../../server/startServer.js'
 import { createThrowawayDatabase } from '../databases.js'
+import { SMS_INBOUND_HEADERS } from '../outside/smsGateway.js'
 import { startOutside } from '../outside/startOutside.js'
 import { seedAccount, seedBeacon } from '../seeding.js'
 import { createManualClock } from '../standIns/manualClock.js'
 import { createApiClient } from './apiClient.js'
 import { exampleProfile, NOON } from './examples.js'
+import { createJobControls } from './jobControls.js'
 import { createTestBeacon } from './testBeacon.js'
 
 /** The real server on a throwaway database, with its clock stopped at noon. */
@@ -26,6 +28,7 @@ export async function startTestServer() {
   })
   const { url, context } = server
   const signedOut = createApiClient(url)
+  const jobControls = createJobControls(context.db)
   let lastBeaconNumber = 200000
 
   async function addAccount(details) {
@@ -38,8 +41,14 @@ export async function startTestServer() {
     lastBeaconNumber += 1
     const beacon = await seedBeacon(context, { number: lastBeaconNumber, name, ...details })
 
-    function deliver(report) {
-      return signedOut.post('/ingest/data', encodeReport(beacon, report))
+    function deliver(report, transport) {
+      const frame = encodeReport(beacon, report)
+      if (transport === 'data') return signedOut.post('/ingest/data', frame)
+      return signedOut.post(
+        '/ingest/sms',
+        Buffer.from(frame.toString('base64')),
+        SMS_INBOUND_HEADERS
+      )
     }
 
     return createTestBeacon({ beacon, owner: details.owner, clock, deliver })
@@ -57,6 +66,13 @@ export async function startTestServer() {
     idTokenFor: outside.identity.idTokenFor,
     addAccount,
     addBeacon,
+    ...jobControls,
+    async reset() {
+      await jobControls.settle()
+      await context.db.rows('DELETE FROM pgboss.job')
+      for (const gateway of [outside.sms]) gateway.reset()
+      clock.set(NOON)
+    },
     async stop() {
       await outside.stop()
       await server.stop()

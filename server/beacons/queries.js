@@ -90,3 +90,50 @@ export function selectWearers(db, beaconIds) {
     [beaconIds]
   )
 }
+
+export function selectCommandTarget(db, beaconId) {
+  return db.row(
+    `SELECT number, sealed_key AS "sealedKey", sim_number AS "simNumber",
+            version AS "settingsVersion", gps_interval_min AS "gpsIntervalMin",
+            immobility_enabled AS "immobilityEnabled"
+     FROM beacons
+     JOIN beacon_settings ON beacon_id = id
+     WHERE id = $1`,
+    [beaconId]
+  )
+}
+
+/** Returns false when a save with this key has been made before. */
+export async function claimSettingsSave(db, { beaconId, idempotencyKey }) {
+  const claimed = await db.row(
+    `INSERT INTO settings_saves (beacon_id, key_hash)
+     VALUES ($1, sha256(convert_to($2, 'UTF8')))
+     ON CONFLICT DO NOTHING
+     RETURNING beacon_id`,
+    [beaconId, idempotencyKey]
+  )
+  return claimed !== null
+}
+
+/** Stores the settings as a new version. */
+export function updateSettings(db, { beaconId, settings, userId, now }) {
+  return db.rows(
+    `UPDATE beacon_settings
+     SET version = version + 1, updated_by = $2, updated_at = $3, gps_interval_min = $4,
+         immobility_enabled = $5, share_mode = $6, zone_enabled = $7, zone_lat = $8, zone_lon = $9,
+         zone_radius_m = $10
+     WHERE beacon_id = $1`,
+    [
+      beaconId,
+      userId,
+      now,
+      settings.gpsIntervalMin,
+      settings.immobilityEnabled,
+      settings.shareMode,
+      settings.zoneEnabled,
+      settings.zoneLat,
+      settings.zoneLon,
+      settings.zoneRadiusM
+    ]
+  )
+}

@@ -4,7 +4,12 @@ import pg from 'pg'
 
 import { SECOND_MS } from '../../rules/time.js'
 
-const CONNECT_TIMEOUT_MS = 10 * SECOND_MS
+const LIMITS = {
+  connectionTimeoutMillis: 10 * SECOND_MS,
+  query_timeout: 30 * SECOND_MS,
+  // A process that vanishes without closing its connections must not keep a beacon locked.
+  idle_in_transaction_session_timeout: 30 * SECOND_MS
+}
 
 // By default pg shifts a `date` by the time zone and gives a bigint as text. Ours all fit a number.
 pg.types.setTypeParser(pg.types.builtins.DATE, String)
@@ -14,7 +19,7 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number)
 pg.defaults.user ??= userInfo().username
 
 export function openDatabase(url, log) {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS })
+  const pool = new pg.Pool({ connectionString: url, ...LIMITS })
 
   // A cut connection emits an error, which would end the process if nothing listened.
   const logLoss = error => log.warn({ err: error }, 'Database connection lost')
@@ -35,8 +40,12 @@ export function inTransaction(context, work) {
 }
 
 function queriesOn(connection) {
+  function query(text, values) {
+    return connection.query(text, values)
+  }
+
   async function rows(text, values) {
-    const result = await connection.query(text, values)
+    const result = await query(text, values)
     return result.rows
   }
 
@@ -45,7 +54,7 @@ function queriesOn(connection) {
     return first
   }
 
-  return { rows, row }
+  return { query, rows, row }
 }
 
 async function runTransaction(pool, work) {
@@ -54,11 +63,11 @@ async function runTransaction(pool, work) {
     await client.query('BEGIN')
     const result = await work(queriesOn(client))
     await client.query('COMMIT')
+    client.release()
     return result
   } catch (error) {
-    await client.query('ROLLBACK')
+    // Releasing with an error closes the connection, which is in no state to be used again.
+    await client.query('ROLLBACK').then(() => client.release(), client.release)
     throw error
-  } finally {
-    client.release()
   }
 }

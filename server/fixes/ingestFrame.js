@@ -1,5 +1,6 @@
 import { judgeReport } from '../../rules/reports.js'
 import { raiseAlerts } from '../alerts/raiseAlerts.js'
+import { queueCommandBySms } from '../beacons/commandBySms.js'
 import { unsealBeaconKey } from '../beacons/secrets.js'
 import { inTransaction } from '../db/database.js'
 import { claimedBeaconNumber, decodeReport, encodeCommand } from './protocol/frames.js'
@@ -23,7 +24,12 @@ export async function ingestFrame(context, { frame, transport }) {
 
     if (beacon.isLinked) await actOnReport(tx, { beacon, report, transport })
 
+    // An SMS has no reply of its own, so one is sent when the beacon is waiting for something.
     const { settings } = beacon
+    if (transport === 'sms' && (report.alarm || report.settingsVersion < settings.version)) {
+      await queueCommandBySms(tx, { beaconId: beacon.id, ackSequence: report.sequence })
+    }
+
     const command = { ...settings, settingsVersion: settings.version, ackSequence: report.sequence }
     return encodeCommand({ number, key }, command)
   })

@@ -1,4 +1,5 @@
 import express, { Router } from 'express'
+import basicAuth from 'express-basic-auth'
 
 import { parseTimeWindow } from '../../rules/inputs/timeWindow.js'
 import { Refusal } from '../../rules/Refusal.js'
@@ -8,13 +9,26 @@ import { readTrack } from './readTrack.js'
 
 export function ingestRoutes(context) {
   const router = Router()
-  const rawBody = express.raw({ type: () => true, limit: '2kb' })
+  const rawBody = limit => express.raw({ type: () => true, limit })
+  const gatewayOnly = basicAuth({
+    authorizer: (user, password) =>
+      basicAuth.safeCompare(password, context.config.SMS_INBOUND_SECRET),
+    unauthorizedResponse: { message: 'Wrong gateway credentials' }
+  })
 
-  router.post('/ingest/data', rawBody, async (request, response) => {
+  router.post('/ingest/data', rawBody('2kb'), async (request, response) => {
     const frame = request.body ?? Buffer.alloc(0)
     const command = await ingestFrame(context, { frame, transport: 'data' })
     if (!command) throw new Refusal(400, 'Invalid frame')
     response.send(command)
+  })
+
+  // Anyone can text the gateway's number, and it retries whatever gets no 200.
+  router.post('/ingest/sms', gatewayOnly, rawBody('64kb'), async (request, response) => {
+    const frame = Buffer.from(String(request.body ?? ''), 'base64')
+    const command = await ingestFrame(context, { frame, transport: 'sms' })
+    if (!command) context.log.warn('SMS ignored: it is no valid frame')
+    response.end()
   })
 
   return router

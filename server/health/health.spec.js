@@ -19,6 +19,16 @@ describe('GET /health', () => {
     assert.equal(status, 200)
   })
 
+  it('answers 503 when a due job has waited over a minute', async test => {
+    const server = await startServerFor(test)
+    const { db, jobs } = server.context
+    await jobs.stop()
+
+    await jobs.add(db, [{ queue: 'command', data: {}, delayMs: -61000 }])
+
+    assertRefused(await server.signedOut.get('/health'), 503, 'A job has waited over a minute')
+  })
+
   it('answers 503 when the database is away', async test => {
     const server = await startServerFor(test)
 

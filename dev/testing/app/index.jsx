@@ -39,7 +39,9 @@ export async function relaunchApp(phone) {
 
 export async function press(name, role = 'button') {
   const element = await screen.findByRole(role, { name, disabled: false })
-  await happen(() => fireEvent.press(element))
+  await happen(() => {
+    fireEvent.press(element)
+  })
 }
 
 /** Makes something happen outside the app, and lets the app react to it. */
@@ -63,6 +65,11 @@ export function passTimeUntil(check) {
 
 export function waitUntilGone(text) {
   return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen())
+}
+
+/** Waits until every request has its answer, so that none lands in the middle of the next step. */
+export function waitForAnswers(phone) {
+  return waitFor(() => expect(phone.connection.isQuiet()).toBe(true))
 }
 
 async function start(phone) {

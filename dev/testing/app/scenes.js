@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { addCrew } from '../crew'
 import { fixAt } from '../examples'
-import { launchApp, press, server } from '.'
+import { launchApp, press, server, waitForAnswers } from '.'
 
 /** Beacon detail, for one role, of a beacon that has sent the given report. */
 export async function openBeaconAs(role, { settings, report, services } = {}) {
@@ -11,6 +11,7 @@ export async function openBeaconAs(role, { settings, report, services } = {}) {
   const phone = await launchApp(crew[role], services)
   await press(/Kite bracelet/)
   await screen.findByText('Reports every')
+  await waitForAnswers(phone)
   return { ...crew, phone }
 }
 
@@ -21,5 +22,6 @@ export async function openAlertAs(role, { report, services } = {}) {
   const phone = await launchApp(crew[role], services)
   await press(/Kite bracelet/)
   await screen.findByText('Not acknowledged yet')
+  await waitForAnswers(phone)
   return { ...crew, alert, alertPath: `/alerts/${alert.id}`, phone }
 }
