@@ -1,4 +1,4 @@
-import { distanceM } from '../../rules/geo.js'
+import { distanceM, offsetPoint } from '../../rules/geo.js'
 import { MINUTE_MS, SECOND_MS } from '../../rules/time.js'
 import { BOXED_BEACON, SAMPLE_BEACONS } from '../samples/beacons.js'
 import { factoryBeacon } from '../seeding.js'
@@ -6,10 +6,11 @@ import { createFakeBeacon } from './fakeBeacon.js'
 import { generateOuting, nextTack, shiftToEndAt } from './outings.js'
 
 const LIVE_LEG_M = 40
-const ZONE_MARGIN_M = 800
+const ZONE_MARGIN_M = 600
+const BEYOND_ZONE_M = 300
 
 /** A fake beacon for each sample, which sends its outing and then reports at its interval. */
-export async function launchFleet({ server, replayedOuting }) {
+export async function launchFleet({ server, outside, replayedOuting }) {
   const fleet = []
 
   for (const [index, sample] of SAMPLE_BEACONS.entries()) {
@@ -29,15 +30,20 @@ export async function launchFleet({ server, replayedOuting }) {
   }
   fleet.push(await putOnWrist(server, BOXED_BEACON))
 
+  outside.sms.on('message', ({ to, text }) => {
+    fleet.find(wrist => wrist.simNumber === to)?.beacon.receiveSms(text)
+  })
+
   const timer = setInterval(() => fleet.forEach(wrist => wrist.reportIfDue()), SECOND_MS)
   return { fleet, stop: () => clearInterval(timer) }
 }
 
 async function putOnWrist(server, { number, name, batteryPct, position: start }) {
   const memory = await recallMemory(server.context.db, number)
+  const identity = factoryBeacon(number)
   const beacon = createFakeBeacon({
-    identity: factoryBeacon(number),
-    memory: { ...memory, batteryPct, on: false },
+    identity,
+    memory: { ...memory, batteryPct },
     serverUrl: server.url
   })
   let position = start
@@ -56,7 +62,28 @@ async function putOnWrist(server, { number, name, batteryPct, position: start })
     if (beacon.status.on && isDue) sailOn()
   }
 
-  return { number, name, beacon, sailOn, reportIfDue }
+  async function leaveZone() {
+    const zone = await findZone(server.context.db, number)
+    if (zone) position = offsetPoint(zone, { eastM: zone.radiusM + BEYOND_ZONE_M })
+    await sailOn()
+  }
+
+  function comeBack() {
+    position = start
+    return sailOn()
+  }
+
+  return { ...identity, name, beacon, sailOn, leaveZone, comeBack, reportIfDue }
+}
+
+function findZone(db, number) {
+  return db.row(
+    `SELECT zone_lat AS lat, zone_lon AS lon, zone_radius_m AS "radiusM"
+     FROM beacons
+     JOIN beacon_settings ON beacon_id = id
+     WHERE number = $1 AND zone_enabled`,
+    [number]
+  )
 }
 
 // A real beacon keeps these through a power-off. The fake one reads them back from the server.

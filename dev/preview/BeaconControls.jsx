@@ -1,34 +1,50 @@
 import { useState } from 'react'
 
 import { tellPanel } from './panelClient'
+import Select from './Select'
+
+const COVERAGES = { data: 'Mobile data', sms: 'SMS only', none: 'Out of coverage' }
 
 const ACTIONS = {
   press: 'Press the bracelet',
-  fix: 'Send a fix'
+  fix: 'Send a fix',
+  lieStill: 'Lie still',
+  leaveZone: 'Leave the zone',
+  comeBack: 'Come back',
+  switchOff: 'Switch off'
 }
 
 export default function BeaconControls({ beacons }) {
-  const [number, setNumber] = useState(beacons[0].number)
+  const [index, setIndex] = useState(0)
+  const beacon = beacons[index]
+  const isDisabled = { lieStill: !beacon.immobilityEnabled, switchOff: !beacon.on }
+
+  function order(action, label, value) {
+    tellPanel('beacon', { number: beacon.number, action, label, value })
+  }
 
   return (
     <>
       <h2>At sea</h2>
-      <label>
-        Beacon
-        <select value={number} onChange={event => setNumber(Number(event.target.value))}>
-          {beacons.map(beacon => (
-            <option key={beacon.number} value={beacon.number}>
-              {beacon.name}
-            </option>
-          ))}
-        </select>
-      </label>
+      <Select
+        label="Beacon"
+        options={beacons.map(({ name }) => name)}
+        value={index}
+        onChange={setIndex}
+      />
+      <Select
+        label="Coverage"
+        options={COVERAGES}
+        value={beacon.coverage}
+        onChange={coverage => order('setCoverage', COVERAGES[coverage], coverage)}
+      />
       <div className="buttons">
         {Object.entries(ACTIONS).map(([action, label]) => (
           <button
             key={action}
             className={action}
-            onClick={() => tellPanel('beacon', { number, action })}
+            disabled={isDisabled[action]}
+            onClick={() => order(action, label)}
           >
             {label}
           </button>

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react'
 
 import BeaconControls from './BeaconControls'
 import { usePanelState } from './panelClient'
+import PhoneControls from './PhoneControls'
 
 export default function ControlPanel() {
   const state = usePanelState()
@@ -13,6 +14,8 @@ export default function ControlPanel() {
   return (
     <>
       <BeaconControls beacons={state.beacons} />
+      <h2>Ashore</h2>
+      <PhoneControls />
       <h2>Dialled and sent</h2>
       {events.length === 0 && <p>Nothing yet.</p>}
       <ol>

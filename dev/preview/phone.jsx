@@ -21,6 +21,10 @@ function showInPanel(title, text) {
 const apiUrl = `${location.origin}/api`
 const connection = createConnection()
 
+const followNetworkSwitch = () => connection.setOnline(sessionStorage.network !== 'offline')
+window.addEventListener('storage', followNetworkSwitch)
+followNetworkSwitch()
+
 // With sessionStorage, each tab is a phone of its own.
 const services = {
   apiUrl,

@@ -4,14 +4,23 @@ import { createListeners } from '../../src/tools/listeners'
 export function createConnection() {
   const listeners = createListeners()
   let isOnline = true
+  let openRequests = 0
 
   return {
     async fetch(url, options) {
       if (!isOnline) throw new TypeError('Network request failed')
-      return fetch(url, options)
+      openRequests += 1
+      try {
+        const response = await fetch(url, options)
+        await response.clone().arrayBuffer()
+        return response
+      } finally {
+        openRequests -= 1
+      }
     },
     onChange: listeners.add,
 
+    isQuiet: () => openRequests === 0,
     setOnline(value) {
       isOnline = value
       listeners.tell(value)

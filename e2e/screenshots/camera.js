@@ -55,7 +55,13 @@ export async function createCamera({ browser, previewUrl }, phone) {
     await page.screenshot({ path: `${FOLDER}/${name}-${colorScheme}.png` })
   }
 
-  return { page, t, press, restart, signInAs, see, shoot }
+  function setNetwork(network) {
+    return page.evaluate(
+      `sessionStorage.network = '${network}'; dispatchEvent(new Event('storage'))`
+    )
+  }
+
+  return { page, t, setNetwork, press, restart, signInAs, see, shoot }
 }
 
 async function loadTranslations(language) {

@@ -2,17 +2,29 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { closeReasonsFor } from '../../../../rules/alerts'
-import { useCloseAlertMutation } from '../../../store/api'
+import { useCloseAlertMutation, useSaveSettingsMutation } from '../../../store/api'
 import { describeError } from '../../../tools/requestErrors'
-import { Choices, ConfirmDialog, Notice } from '../../../ui'
+import { Choices, ConfirmDialog, Notice, Panel, ToggleRow } from '../../../ui'
 
 export default function CloseAlertDialog({ alert, beacon, onCancel }) {
   const { t } = useTranslation()
   const [closeAlert, closing] = useCloseAlertMutation()
+  const [saveSettings, saving] = useSaveSettingsMutation()
   const [reason, setReason] = useState(null)
+  const [turnsZoneOff, setTurnsZoneOff] = useState(false)
 
   const reasons = closeReasonsFor(beacon.roles)
   const otherAlerts = beacon.openAlerts.filter(({ id }) => id !== alert.id)
+  const error = closing.error ?? saving.error
+
+  async function handleConfirm() {
+    // The zone goes first, or a fix that came in between would open the next alert.
+    if (turnsZoneOff) {
+      const saved = await saveSettings({ beaconId: beacon.id, changes: { zoneEnabled: false } })
+      if (saved.error) return
+    }
+    closeAlert({ alertId: alert.id, reason })
+  }
 
   return (
     <ConfirmDialog
@@ -20,9 +32,9 @@ export default function CloseAlertDialog({ alert, beacon, onCancel }) {
       text={t('alert.close.text')}
       confirmLabel={t('alert.close.confirm')}
       canConfirm={reason !== null}
-      isBusy={closing.isLoading}
-      problem={closing.error && `${t('alert.close.failed')} ${describeError(t, closing.error)}`}
-      onConfirm={() => closeAlert({ alertId: alert.id, reason })}
+      isBusy={saving.isLoading || closing.isLoading}
+      problem={error && `${t('alert.close.failed')} ${describeError(t, error)}`}
+      onConfirm={handleConfirm}
       onCancel={onCancel}
     >
       <Choices
@@ -30,6 +42,16 @@ export default function CloseAlertDialog({ alert, beacon, onCancel }) {
         value={reason}
         onChange={setReason}
       />
+      {alert.type === 'zone' && beacon.settings.zoneEnabled && (
+        <Panel>
+          <ToggleRow
+            title={t('alert.close.turnZoneOff')}
+            text={t('alert.close.zoneWillAlertAgain')}
+            value={turnsZoneOff}
+            onChange={setTurnsZoneOff}
+          />
+        </Panel>
+      )}
       {otherAlerts.map(({ id, type }) => (
         <Notice
           key={id}
