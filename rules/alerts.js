@@ -32,3 +32,8 @@ export function checkMayClose(roles, reason) {
     throw new Refusal(403, 'A referent can only close an alert as rescued')
   }
 }
+
+/** A phone's clock can be wrong, so its time for a handoff is kept between the alert's start and now. */
+export function boundHandoffTime({ handoffAt, startedAt, now }) {
+  return new Date(Math.min(Math.max(handoffAt, startedAt), now))
+}

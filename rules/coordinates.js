@@ -22,3 +22,8 @@ function splitAngle(angle, { degreeDigits }) {
     minutes: minutes.toFixed(3).padStart('00.000'.length, '0')
   }
 }
+
+/** A link that any phone or computer opens on a map. */
+export function mapLink({ lat, lon }) {
+  return `https://www.google.com/maps/search/?api=1&query=${lat.toFixed(6)}%2C${lon.toFixed(6)}`
+}

@@ -21,3 +21,14 @@ export function offsetPoint({ lat, lon }, { northM = 0, eastM = 0 }) {
     lon: lon + eastM / (METRES_PER_DEGREE * Math.cos(toRadians(lat)))
   }
 }
+
+/** The compass direction from one point to another, in whole degrees from 0 to 359. */
+export function headingDeg(from, to) {
+  const fromLat = toRadians(from.lat)
+  const toLat = toRadians(to.lat)
+  const lonDelta = toRadians(to.lon - from.lon)
+  const east = Math.sin(lonDelta) * Math.cos(toLat)
+  const north =
+    Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(lonDelta)
+  return (Math.round((Math.atan2(east, north) * 180) / Math.PI) + 360) % 360
+}

@@ -8,6 +8,7 @@ import { beaconRoutes } from './beacons/routes.js'
 import { answerError, refuseUnknownRoute } from './errors.js'
 import { fixRoutes, ingestRoutes } from './fixes/routes.js'
 import { healthRoutes } from './health/routes.js'
+import { rescueRoutes } from './rescue/routes.js'
 
 export function createApp(context) {
   const app = express()
@@ -27,6 +28,7 @@ export function createApp(context) {
   app.use(beaconRoutes(context))
   app.use(fixRoutes(context))
   app.use(alertRoutes(context))
+  app.use(rescueRoutes(context))
 
   app.use(refuseUnknownRoute)
   app.use(answerError(context.log))

@@ -45,7 +45,9 @@ export const serverSettings = storageSettings.extend({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
   SIGN_IN_PROVIDERS: json.pipe(z.record(z.string(), signInProvider)),
   SMS_GATEWAY_URL: addressWithTls('http'),
-  SMS_INBOUND_SECRET: z.string().min(1)
+  SMS_INBOUND_SECRET: z.string().min(1),
+  RESCUE_CENTRE_URL: addressWithTls('http'),
+  RESCUE_CENTRE_TOKEN: z.string().regex(/^[!-~]+$/, 'must be printable ASCII without spaces')
 })
 
 /** Throws an error that names each missing or malformed setting, and never shows a value. */

@@ -14,6 +14,8 @@ function readWith(changes) {
     SIGN_IN_PROVIDERS: providersAt('https://id.example.org/keys'),
     SMS_GATEWAY_URL: 'https://sms.example.org/cgi-bin/sendsms?username=vigie&password=secret',
     SMS_INBOUND_SECRET: 'secret',
+    RESCUE_CENTRE_URL: 'https://rescue.example.org/cap',
+    RESCUE_CENTRE_TOKEN: 'secret',
     ...changes
   })
 }

@@ -8,11 +8,14 @@ import { openDatabase } from './db/database.js'
 import { openJobQueue } from './db/jobQueue.js'
 import { migrate } from './db/migrate.js'
 import { listenForSignals } from './db/signals.js'
+import { createRescueCentre } from './gateways/rescueCentre.js'
 import { createSmsGateway } from './gateways/sms.js'
+import { sendCaseMessage } from './rescue/outbox.js'
 
 // Each queue has its own worker, so that a gateway that hangs holds up no other.
 const JOB_HANDLERS = {
-  command: sendCommandBySms
+  command: sendCommandBySms,
+  rescue: sendCaseMessage
 }
 
 /** Migrates the database and serves. Every use case gets the `context` that is built here. */
@@ -34,7 +37,8 @@ export async function startServer({ config, log, now = () => new Date() }) {
     guessLimits: createGuessLimits(db.pool),
     checkIdentity: createIdentityCheck(config.SIGN_IN_PROVIDERS),
     gateways: {
-      sms: createSmsGateway(config)
+      sms: createSmsGateway(config),
+      rescueCentre: createRescueCentre(config)
     }
   }
 

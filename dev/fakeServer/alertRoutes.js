@@ -1,7 +1,7 @@
 import { Router } from 'express'
 
-import { checkMayAcknowledge, checkMayClose, isOpen } from '../../rules/alerts.js'
-import { closeInput } from '../../rules/inputs/alerts.js'
+import { boundHandoffTime, checkMayAcknowledge, checkMayClose, isOpen } from '../../rules/alerts.js'
+import { closeInput, handoffInput } from '../../rules/inputs/alerts.js'
 import { parseInput } from '../../rules/inputs/parseInput.js'
 import { Refusal } from '../../rules/Refusal.js'
 import { isFixVisible } from '../../rules/visibility.js'
@@ -46,6 +46,19 @@ export function alertRoutes(records, now) {
     response.json(viewOfAlert(request))
   })
 
+  router.post('/alerts/:alertId/rescue-handoff', (request, response) => {
+    const { alert, beacon, user } = request
+    const stated = parseInput(handoffInput, request.body)
+    const handoffAt = boundHandoffTime({ ...stated, startedAt: alert.startedAt, now: now() })
+    if (!callersOf(request).some(({ userId }) => userId === user.id)) {
+      const { id: userId, displayName } = user
+      const isForwarded = beacon.alerts.some(isOpen)
+      beacon.handoffs.push({ alertId: alert.id, userId, displayName, handoffAt, isForwarded })
+      alert.rescueHandoffAt ??= handoffAt
+    }
+    response.json(viewOfAlert(request))
+  })
+
   return router
 }
 
@@ -56,6 +69,18 @@ function viewOfAlert({ alert, beacon, user }) {
     ...alert,
     beacon: view,
     wearer: view.wearer,
-    lastFixes: fixes.slice(-10).filter(fix => isFixVisible(view, fix))
+    lastFixes: fixes.slice(-10).filter(fix => isFixVisible(view, fix)),
+    handoff: viewOfHandoff(callersOf({ alert, beacon }))
   }
+}
+
+function callersOf({ alert, beacon }) {
+  return beacon.handoffs.filter(handoff => handoff.alertId === alert.id)
+}
+
+// There is no rescue centre here, so a handoff gets no further than 'received'.
+function viewOfHandoff(callers) {
+  let status = callers.length > 0 ? 'notForwarded' : 'none'
+  if (callers.some(caller => caller.isForwarded)) status = 'received'
+  return { status, deliveredAt: null, hasUnsentUpdate: false, callers }
 }

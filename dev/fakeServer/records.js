@@ -34,7 +34,8 @@ export function newBeacon({ serial, name, settings, subscriptionEndsAt = '2028-0
     members: [],
     fixes: [],
     alarmNumbers: [],
-    alerts: []
+    alerts: [],
+    handoffs: []
   }
 }
 

@@ -8,8 +8,9 @@ const HTTP_FAULTS = { fail: 503, refuse: 403 }
  */
 export class GatewayStandIn extends EventEmitter {
   mode = 'ok'
-  attempts = 0
+  attempts = []
   received = []
+  #hangUps = []
 
   accept(message) {
     const stamped = { at: Date.now(), ...message }
@@ -18,15 +19,16 @@ export class GatewayStandIn extends EventEmitter {
   }
 
   answerHttp(response, message) {
-    this.attempts += 1
-    if (this.mode === 'hang') return
+    this.attempts.push(message)
+    if (this.mode === 'hang') return this.#hangUps.push(() => response.destroy())
     if (this.mode === 'ok') this.accept(message)
     response.sendStatus(HTTP_FAULTS[this.mode] ?? 202)
   }
 
   reset() {
+    for (const hangUp of this.#hangUps.splice(0)) hangUp()
     this.mode = 'ok'
-    this.attempts = 0
+    this.attempts = []
     this.received = []
   }
 

@@ -68,9 +68,11 @@ export async function startTestServer() {
     addBeacon,
     ...jobControls,
     async reset() {
+      // Once to free the jobs that hang, and again to forget what the last of them sent.
+      outside.resetGateways()
       await jobControls.settle()
       await context.db.rows('DELETE FROM pgboss.job')
-      for (const gateway of [outside.sms]) gateway.reset()
+      outside.resetGateways()
       clock.set(NOON)
     },
     async stop() {

@@ -1,10 +1,15 @@
 import { checkMayClose } from '../../rules/alerts.js'
+import { cancelCase } from '../rescue/cases.js'
 import { changeAlert } from './changeAlert.js'
 import { markClosed } from './queries.js'
 
 export function closeAlert(context, caller, reason) {
   return changeAlert(context, caller, async (tx, beacon) => {
     checkMayClose(beacon.roles, reason)
-    await markClosed(tx.db, { ...caller, reason, now: tx.now() })
+    const closed = await markClosed(tx.db, { ...caller, reason, now: tx.now() })
+    if (!closed) return
+
+    const wasLastOpen = beacon.openAlerts.length === 1
+    if (wasLastOpen) await cancelCase(tx, closed)
   })
 }

@@ -1,6 +1,6 @@
 const ALERT_COLUMNS = `
   alerts.id, alerts.beacon_id AS "beaconId", type, state, started_at AS "startedAt",
-  start_fix_id::text AS "startFixId", rescue_handoff_at AS "rescueHandoffAt",
+  start_fix_id::text AS "startFixId", rescue_handoff_at AS "rescueHandoffAt", case_id AS "caseId",
   acknowledged_at AS "acknowledgedAt", acknowledged_by AS "acknowledgedBy",
   (SELECT display_name FROM users WHERE users.id = acknowledged_by) AS "acknowledgedByName",
   closed_at AS "closedAt", close_reason AS "closeReason", closed_by AS "closedBy",

@@ -2,6 +2,7 @@ import { Refusal } from '../../rules/Refusal.js'
 import { isFixVisible } from '../../rules/visibility.js'
 import { readBeacon } from '../beacons/readBeacons.js'
 import { selectRecentFixes } from '../fixes/queries.js'
+import { readHandoff } from '../rescue/readHandoff.js'
 import { selectAlertOfMember } from './queries.js'
 
 /** To anyone who is no active member of its beacon, an alert does not exist. */
@@ -22,6 +23,7 @@ export async function readAlert(context, caller) {
     ...alert,
     beacon,
     wearer: beacon.wearer,
-    lastFixes: recentFixes.filter(fix => isFixVisible(beacon, fix))
+    lastFixes: recentFixes.filter(fix => isFixVisible(beacon, fix)),
+    handoff: await readHandoff(context, alert)
   }
 }

@@ -41,6 +41,8 @@ async function actOnReport(tx, { beacon, report, transport }) {
   const verdict = judgeReport({ status: beacon.status, settings: beacon.settings, report, now })
   for (const reason of verdict.dropReasons) tx.log.warn({ beaconId, reason }, 'Fix dropped')
 
-  await storeReport(tx.db, { ...verdict, beaconId, transport, now })
-  await raiseAlerts(tx, beaconId, verdict)
+  const { hasOpenAlert } = await storeReport(tx.db, { ...verdict, beaconId, transport, now })
+  if (hasOpenAlert || verdict.alarm || verdict.firstFixOutsideZone) {
+    await raiseAlerts(tx, beaconId, verdict)
+  }
 }

@@ -58,7 +58,10 @@ export function storeReport(db, { beaconId, status, fixes, transport, now }) {
      UPDATE beacons
      SET last_sequence = $5, powered_on = $6, battery_pct = $7, reported_interval_min = $8,
          applied_version = $9, last_fix_at = $10
-     WHERE id = $1`,
+     WHERE id = $1
+     RETURNING EXISTS (
+       SELECT FROM alerts WHERE beacon_id = $1 AND state <> 'closed'
+     ) AS "hasOpenAlert"`,
     [
       beaconId,
       transport,

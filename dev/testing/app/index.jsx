@@ -34,6 +34,7 @@ export async function launchApp(account, changes) {
 /** Kills the app and starts it again on the same phone. */
 export async function relaunchApp(phone) {
   await cleanupAsync()
+  phone.clock.dropTimers()
   await start(phone)
 }
 

@@ -18,6 +18,7 @@ export function createTestPhone(server, changes) {
     keychain: createKeychain(),
     locale: { language: 'en', country: 'FR', timeZone: 'Europe/Paris' },
     push: createFakePush(),
+    sharing: { shareText: jest.fn(async () => {}) },
     signInProviders: {},
     storage: createStorage(),
     windowMetrics: {

@@ -23,5 +23,6 @@ export async function openAlertAs(role, { report, services } = {}) {
   await press(/Kite bracelet/)
   await screen.findByText('Not acknowledged yet')
   await waitForAnswers(phone)
-  return { ...crew, alert, alertPath: `/alerts/${alert.id}`, phone }
+  const alertPath = `/alerts/${alert.id}`
+  return { ...crew, phone, alert, alertPath, handoffRoute: `POST ${alertPath}/rescue-handoff` }
 }
