@@ -20,13 +20,18 @@ export function startPanelApi({ fleet, outside }) {
   const note = (title, text) => sent.push({ at: Date.now(), title, text })
 
   outside.sms.on('message', ({ to, text }) => note(`SMS to ${to}`, text))
+  outside.rescueCentre.on('message', ({ msgType, info, note: closing }) => {
+    const lines = [info.headline, closing ?? info.event, info.area?.areaDesc, info.contact]
+    note(`Rescue centre received: ${msgType}`, lines.filter(Boolean).join('\n'))
+  })
 
   const app = express()
   app.use(express.json())
 
   app.get('/state', (request, response) => {
     const beacons = fleet.map(({ number, name, beacon }) => ({ number, name, ...beacon.status }))
-    response.json({ beacons, sent: sent.slice(-EVENTS_SHOWN) })
+    const modes = Object.entries(outside.gateways).map(([name, { mode }]) => [name, mode])
+    response.json({ beacons, modes: Object.fromEntries(modes), sent: sent.slice(-EVENTS_SHOWN) })
   })
 
   app.post('/beacon', async (request, response) => {
@@ -34,6 +39,12 @@ export function startPanelApi({ fleet, outside }) {
     const wrist = fleet.find(each => each.number === number)
     note(`${wrist.name}: ${label}`)
     await BEACON_ACTIONS[action](wrist, value)
+    response.status(204).end()
+  })
+
+  app.post('/gateway', (request, response) => {
+    const { name, mode } = request.body
+    outside.gateways[name].mode = mode
     response.status(204).end()
   })
 

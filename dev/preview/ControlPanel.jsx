@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react'
 
 import BeaconControls from './BeaconControls'
+import GatewayControls from './GatewayControls'
 import { usePanelState } from './panelClient'
 import PhoneControls from './PhoneControls'
 
@@ -16,6 +17,7 @@ export default function ControlPanel() {
       <BeaconControls beacons={state.beacons} />
       <h2>Ashore</h2>
       <PhoneControls />
+      <GatewayControls modes={state.modes} />
       <h2>Dialled and sent</h2>
       {events.length === 0 && <p>Nothing yet.</p>}
       <ol>

@@ -40,6 +40,7 @@ const services = {
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone
   },
   push: createFakePush(),
+  sharing: { shareText: async text => showInPanel('Shared', text) },
   signInProviders: createTestLogins('/identity'),
   storage: createStorage(sessionStorage),
   MapView: ChartMap

@@ -13,6 +13,8 @@ export function createManualClock(startTime) {
     after: (delayMs, callback) => addTimer({ dueAt: now + delayMs, callback }),
     every: (periodMs, callback) => addTimer({ dueAt: now + periodMs, periodMs, callback }),
 
+    dropTimers: () => timers.clear(),
+
     /** Changes the time without running any timer, as happens to an app in the background. */
     set(time) {
       now = Number(time)

@@ -1,4 +1,4 @@
-export async function tourRescue({ signInAs, press, shoot }, { fleet }) {
+export async function tourRescue({ signInAs, press, shoot, setNetwork }, { fleet }) {
   const [kite] = fleet
   await kite.beacon.press()
 
@@ -9,6 +9,17 @@ export async function tourRescue({ signInAs, press, shoot }, { fleet }) {
   await shoot('alert', 'alert.notAcknowledged')
 
   await press('alert.acknowledge')
+  await press('common.more')
+  await shoot('alert-menu', 'alert.acknowledgedBy')
+  await press('operator.show', 'menuitem')
+
+  await setNetwork('offline')
+  await press('calls.seaRescue')
+  await shoot('alert-called-offline', 'handoff.waiting.lead')
+
+  await setNetwork('online')
+  await shoot('alert-handed-off', 'handoff.delivered.lead')
+
   await press('alert.close.open')
   await press('alert.close.reasons.rescued', 'radio')
   await shoot('alert-closing', 'alert.close.title')

@@ -8,6 +8,7 @@ import { dialer } from './dialer'
 import GoogleMap from './GoogleMap'
 import { keychain } from './keychain'
 import { readLocale } from './locale'
+import { sharing } from './sharing'
 import { storage } from './storage'
 
 /** The real services. docs/architecture.md says what the app expects of each. */
@@ -21,6 +22,7 @@ export function createPhoneServices({ apiUrl = buildSettings.apiUrl } = {}) {
     dialer,
     keychain,
     locale: readLocale(),
+    sharing,
     signInProviders: {},
     storage,
     windowMetrics: initialWindowMetrics,

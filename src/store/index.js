@@ -2,10 +2,11 @@ import { configureStore } from '@reduxjs/toolkit'
 import { PERSIST, persistStore, REHYDRATE } from 'redux-persist'
 
 import { api } from './api'
-import { authReducer, forgetSessionOnSignOut } from './auth'
+import { authReducer } from './auth'
 import { storedCacheReducer } from './cache'
 import { connectionReducer } from './connection'
 import { rescueReducer } from './rescue'
+import { createSessionEffects } from './sessionEffects'
 import { storedTimeReducer } from './time'
 
 export function createStore(services) {
@@ -23,7 +24,7 @@ export function createStore(services) {
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: { ignoreState: true, ignoredActions: [PERSIST, REHYDRATE] }
-      }).concat(api.middleware, forgetSessionOnSignOut(services)),
+      }).concat(api.middleware, createSessionEffects(services)),
     enhancers: getDefaults => getDefaults({ autoBatch: { type: 'tick' } })
   })
 

@@ -2,6 +2,7 @@ import { SECOND_MS } from '../../rules/time'
 import { api, refreshAll } from './api'
 import { restoreSession } from './auth'
 import { connectionLost, foregroundChanged } from './connection'
+import { retryHandoffs } from './rescue'
 import { tick } from './time'
 
 const TICK_MS = 5 * SECOND_MS
@@ -13,11 +14,13 @@ export function launch() {
       // Timers stop in the background, so ages must catch up before anything is drawn.
       dispatch(tick())
       dispatch(foregroundChanged(isInForeground))
+      if (isInForeground) dispatch(retryHandoffs())
     }
 
     // Only an answer from the server clears Offline, so a network that comes back is put to the test.
     function handleNetwork(isConnected) {
       dispatch(isConnected ? refreshAll() : connectionLost())
+      if (isConnected) dispatch(retryHandoffs())
     }
 
     handleAppState(appState.isInForeground())

@@ -10,3 +10,14 @@ export function backOffMs(failures) {
 export function backOff(clock, failures) {
   return new Promise(resolve => clock.after(backOffMs(failures), resolve))
 }
+
+/** Calls `task` again, with back-off, for as long as it throws. */
+export async function untilItWorks(clock, task) {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await task()
+    } catch {
+      await backOff(clock, attempt)
+    }
+  }
+}

@@ -4,7 +4,7 @@ import { isSameYear } from 'date-fns/isSameYear'
 import { enGB } from 'date-fns/locale/en-GB'
 import { fr } from 'date-fns/locale/fr'
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../rules/time'
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../rules/time'
 
 const DATE_LOCALES = { en: enGB, fr }
 
@@ -20,6 +20,9 @@ export function timeWords({ t, language, now }) {
   }
 
   function duration(durationMs) {
+    if (durationMs < MINUTE_MS)
+      return t('time.seconds', { seconds: Math.round(durationMs / SECOND_MS) })
+
     const hours = Math.floor(durationMs / HOUR_MS)
     const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS)
     if (hours === 0) return t('time.minutes', { minutes })
@@ -31,11 +34,18 @@ export function timeWords({ t, language, now }) {
     return formatAs(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy')
   }
 
-  // A bare time of day would pass for today's, so any other day comes with its date.
-  function moment(time) {
-    const clockTime = formatAs(time, 'HH:mm')
-    return isSameDay(time, now) ? clockTime : t('time.onDate', { clockTime, date: date(time) })
+  function clockTime(time) {
+    return formatAs(time, 'HH:mm')
   }
 
-  return { age, duration, date, moment }
+  function datedMoment(time) {
+    return t('time.onDate', { clockTime: clockTime(time), date: date(time) })
+  }
+
+  // A bare time of day would pass for today's, so any other day comes with its date.
+  function moment(time) {
+    return isSameDay(time, now) ? clockTime(time) : datedMoment(time)
+  }
+
+  return { age, duration, date, clockTime, datedMoment, moment }
 }

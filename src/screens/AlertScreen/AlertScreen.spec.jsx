@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { happen, launchApp, press, server } from '../../../dev/testing/app'
+import { happen, launchApp, passTimeUntil, press, server } from '../../../dev/testing/app'
 import { openAlertAs } from '../../../dev/testing/app/scenes'
 import { addCrew } from '../../../dev/testing/crew'
 import { fixAt } from '../../../dev/testing/examples'
@@ -34,6 +34,18 @@ describe('the Alert screen', () => {
     await press('Acknowledge')
 
     expect(await screen.findByText('Acknowledged by you at 13:00')).toBeOnTheScreen()
+  })
+
+  it('says so when acknowledging fails, and lets the referent try again', async () => {
+    const { phone } = await openAlertAs('referent')
+    await happen(() => phone.connection.setOnline(false))
+    await press('Acknowledge')
+    await passTimeUntil(() => screen.getByText(/Not acknowledged\. Vigie cannot be reached/))
+    await happen(() => phone.connection.setOnline(true))
+
+    await press('Acknowledge')
+
+    expect(await screen.findByText(/Acknowledged by you/)).toBeOnTheScreen()
   })
 
   it('offers no Acknowledge to the wearer', async () => {

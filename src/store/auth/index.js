@@ -1,4 +1,3 @@
 export * from './actions/restoreSession'
 export * from './actions/signIn'
 export * from './authSlice'
-export * from './forgetSessionOnSignOut'

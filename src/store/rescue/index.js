@@ -1,2 +1,3 @@
 export * from './actions/calls'
+export * from './actions/resumeHandoffs'
 export * from './rescueSlice'

@@ -4,14 +4,14 @@ import { useDispatch } from 'react-redux'
 
 import { EUROPEAN_EMERGENCY_NUMBER } from '../../../../rules/emergencyNumbers'
 import { useServices } from '../../../services'
-import { dial } from '../../../store/rescue'
+import { callEuropeanEmergency, callSeaRescue } from '../../../store/rescue'
 import { PINNED_TEXT_MAX_SCALE } from '../../../styles/fonts'
 import { useStyles } from '../../../styles/useStyles'
 import { ActionButton, ButtonRow } from '../../../ui'
 import NumberToDial from '../../components/NumberToDial'
 
 /** `children` is a third button, shown beside "Call 112". */
-export default function CallButtons({ children }) {
+export default function CallButtons({ alertId, children }) {
   const { t } = useTranslation()
   const { seaRescueNumber } = useServices()
   const styles = useStyles(stylesFor)
@@ -25,7 +25,7 @@ export default function CallButtons({ children }) {
         tone="alert"
         icon="lifebuoy"
         label={t('calls.seaRescue')}
-        onPress={() => dispatch(dial(seaRescueNumber))}
+        onPress={() => dispatch(callSeaRescue(alertId))}
       >
         <Text
           variant="titleSmall"
@@ -40,7 +40,7 @@ export default function CallButtons({ children }) {
           tone="alertOutline"
           icon="phone"
           label={t('calls.callNumber', { number: EUROPEAN_EMERGENCY_NUMBER })}
-          onPress={() => dispatch(dial(EUROPEAN_EMERGENCY_NUMBER))}
+          onPress={() => dispatch(callEuropeanEmergency(alertId))}
         />
         {children}
       </ButtonRow>

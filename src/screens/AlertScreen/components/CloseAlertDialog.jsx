@@ -5,6 +5,7 @@ import { closeReasonsFor } from '../../../../rules/alerts'
 import { useCloseAlertMutation, useSaveSettingsMutation } from '../../../store/api'
 import { describeError } from '../../../tools/requestErrors'
 import { Choices, ConfirmDialog, Notice, Panel, ToggleRow } from '../../../ui'
+import TellTheCentre from './TellTheCentre'
 
 export default function CloseAlertDialog({ alert, beacon, onCancel }) {
   const { t } = useTranslation()
@@ -42,6 +43,7 @@ export default function CloseAlertDialog({ alert, beacon, onCancel }) {
         value={reason}
         onChange={setReason}
       />
+      <TellTheCentre alert={alert} />
       {alert.type === 'zone' && beacon.settings.zoneEnabled && (
         <Panel>
           <ToggleRow

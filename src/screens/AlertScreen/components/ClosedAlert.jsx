@@ -7,7 +7,9 @@ import PageScroll from '../../components/PageScroll'
 import { usePersonName } from '../../hooks/usePersonName'
 import { useTimeWords } from '../../hooks/useTimeWords'
 import AcknowledgementRow from './AcknowledgementRow'
+import CallerRows from './CallerRows'
 import OtherOpenAlerts from './OtherOpenAlerts'
+import TellTheCentre from './TellTheCentre'
 
 export default function ClosedAlert({ alert, beacon }) {
   const { t } = useTranslation()
@@ -37,7 +39,9 @@ export default function ClosedAlert({ alert, beacon }) {
               title={t('alert.startedAt', { time: moment(alert.startedAt) })}
             />
             <AcknowledgementRow alert={alert} />
+            <CallerRows alert={alert} />
           </Panel>
+          {beacon.openAlerts.length === 0 && <TellTheCentre alert={alert} />}
         </EmptyState>
       </PageScroll>
     </Page>

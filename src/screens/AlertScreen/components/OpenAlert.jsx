@@ -1,28 +1,22 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useDispatch } from 'react-redux'
 
 import { useAcknowledgeAlertMutation } from '../../../store/api'
-import { useStyles } from '../../../styles/useStyles'
+import { operatorWordsRequested } from '../../../store/rescue'
 import { ActionButton } from '../../../ui'
 import Page from '../../components/Page'
-import PageScroll from '../../components/PageScroll'
 import RequestProblem from '../../components/RequestProblem'
-import StaleNotice from '../../components/StaleNotice'
 import TopBarMenu from '../../components/TopBarMenu'
 import { useTimeWords } from '../../hooks/useTimeWords'
-import AlertFacts from './AlertFacts'
-import AlertMap from './AlertMap'
-import AlertPosition from './AlertPosition'
+import AlertBody from './AlertBody'
 import CallButtons from './CallButtons'
 import CloseAlertDialog from './CloseAlertDialog'
-import OtherOpenAlerts from './OtherOpenAlerts'
-import WearerHeading from './WearerHeading'
 
 export default function OpenAlert({ alert, beacon }) {
   const { t } = useTranslation()
   const { age, moment } = useTimeWords()
-  const styles = useStyles(stylesFor)
+  const dispatch = useDispatch()
   const [acknowledge, acknowledging] = useAcknowledgeAlertMutation()
   const [isClosing, setIsClosing] = useState(false)
 
@@ -38,13 +32,18 @@ export default function OpenAlert({ alert, beacon }) {
     label: t('alert.close.open'),
     onPress: () => setIsClosing(true)
   }
+  const wordsAction = {
+    icon: 'account-voice',
+    label: t('operator.show'),
+    onPress: () => dispatch(operatorWordsRequested(alert.id))
+  }
 
   const actions = (
     <>
       {canAcknowledge && (
         <RequestProblem lead={t('alert.acknowledgeFailed')} error={acknowledging.error} />
       )}
-      <CallButtons>
+      <CallButtons alertId={alert.id}>
         <ActionButton tone="tonal" {...(canAcknowledge ? acknowledgeAction : closeAction)} />
       </CallButtons>
     </>
@@ -55,28 +54,13 @@ export default function OpenAlert({ alert, beacon }) {
       isAlert
       title={t(`alertTypes.${alert.type}`)}
       subtitle={t('alert.started', { time: moment(alert.startedAt), age: age(alert.startedAt) })}
-      right={<TopBarMenu items={[closeAction]} />}
+      right={<TopBarMenu items={[wordsAction, closeAction]} />}
       actions={actions}
     >
-      <PageScroll>
-        <View style={styles.content}>
-          <OtherOpenAlerts alert={alert} beacon={beacon} />
-          <StaleNotice isBanner beacon={beacon} />
-          <WearerHeading beacon={beacon} />
-          <AlertMap alert={alert} beacon={beacon} />
-          <AlertPosition beacon={beacon} />
-          <AlertFacts alert={alert} />
-        </View>
-      </PageScroll>
+      <AlertBody alert={alert} beacon={beacon} />
       {isClosing && (
         <CloseAlertDialog alert={alert} beacon={beacon} onCancel={() => setIsClosing(false)} />
       )}
     </Page>
   )
-}
-
-function stylesFor({ colors, grid }) {
-  return {
-    content: { flexGrow: 1, backgroundColor: colors.surface, paddingBottom: grid(1) }
-  }
 }

@@ -1,20 +1,10 @@
-import { backOff } from '../../../tools/backOff'
+import { untilItWorks } from '../../../tools/backOff'
 import { signedIn, signedOut } from '../authSlice'
 
 export function restoreSession() {
-  return async (dispatch, getState, services) => {
-    const session = await readUntilItWorks(services)
+  return async (dispatch, getState, { keychain, clock }) => {
+    // The keychain can fail while the phone is locked. That is no reason to sign anyone out.
+    const session = await untilItWorks(clock, keychain.read)
     dispatch(session ? signedIn(session) : signedOut())
-  }
-}
-
-// The keychain can fail while the phone is locked. That is no reason to sign anyone out.
-async function readUntilItWorks({ keychain, clock }) {
-  for (let attempt = 1; ; attempt += 1) {
-    try {
-      return await keychain.read()
-    } catch {
-      await backOff(clock, attempt)
-    }
   }
 }
