@@ -19,6 +19,7 @@ export function startPanelApi({ fleet, outside }) {
   const sent = []
   const note = (title, text) => sent.push({ at: Date.now(), title, text })
 
+  outside.mail.on('message', ({ to, subject, text }) => note(`Mail to ${to}: ${subject}`, text))
   outside.sms.on('message', ({ to, text }) => note(`SMS to ${to}`, text))
   outside.rescueCentre.on('message', ({ msgType, info, note: closing }) => {
     const lines = [info.headline, closing ?? info.event, info.area?.areaDesc, info.contact]

@@ -1,11 +1,11 @@
 /**
  * A request that is turned down. Users see `message`, which is also its own translation key.
- * `field` names the input at fault, when there is one.
+ * `details` go into the answer beside it, such as the `field` at fault.
  */
 export class Refusal extends Error {
-  constructor(status, message, field) {
+  constructor(status, message, details) {
     super(message)
     this.status = status
-    this.field = field
+    this.body = { message, ...details }
   }
 }

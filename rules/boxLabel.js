@@ -11,3 +11,10 @@ export function parseSerial(text) {
   if (!digits || Number(digits) > LARGEST_BEACON_NUMBER) return null
   return { serial: `VG-${digits}`, number: Number(digits) }
 }
+
+/** The `{ serial, code }` in the QR code on the box. Null for any other QR code. */
+export function parseBoxQrCode(text) {
+  // React Native's URL cannot parse a custom scheme.
+  const match = text.trim().match(/^vigie:\/\/link\?serial=([\w-]+)&code=([\w-]+)$/i)
+  return match && { serial: match[1], code: match[2] }
+}

@@ -8,6 +8,7 @@ import { beaconRoutes } from './beacons/routes.js'
 import { answerError, refuseUnknownRoute } from './errors.js'
 import { fixRoutes, ingestRoutes } from './fixes/routes.js'
 import { healthRoutes } from './health/routes.js'
+import { peopleRoutes } from './people/routes.js'
 import { rescueRoutes } from './rescue/routes.js'
 
 export function createApp(context) {
@@ -26,6 +27,7 @@ export function createApp(context) {
   app.use(requireSession(context))
   app.use(accountRoutes(context))
   app.use(beaconRoutes(context))
+  app.use(peopleRoutes(context))
   app.use(fixRoutes(context))
   app.use(alertRoutes(context))
   app.use(rescueRoutes(context))

@@ -11,8 +11,9 @@ function addressWithTls(plainScheme) {
       abort: true
     })
     .refine(address => {
-      const { protocol, hostname } = new URL(address)
-      return protocol === `${tlsScheme}:` || LOOPBACK_HOST.test(hostname)
+      const { protocol, hostname, searchParams } = new URL(address)
+      const insistsOnStartTls = protocol === 'smtp:' && searchParams.get('requireTLS') === 'true'
+      return protocol === `${tlsScheme}:` || insistsOnStartTls || LOOPBACK_HOST.test(hostname)
     }, `must use TLS (${tlsScheme}://) unless it is on loopback`)
 }
 
@@ -44,6 +45,8 @@ export const serverSettings = storageSettings.extend({
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
   SIGN_IN_PROVIDERS: json.pipe(z.record(z.string(), signInProvider)),
+  SMTP_URL: addressWithTls('smtp'),
+  MAIL_FROM: z.string().includes('@', 'must be an e-mail address'),
   SMS_GATEWAY_URL: addressWithTls('http'),
   SMS_INBOUND_SECRET: z.string().min(1),
   RESCUE_CENTRE_URL: addressWithTls('http'),

@@ -16,6 +16,8 @@ function readWith(changes) {
     SMS_INBOUND_SECRET: 'secret',
     RESCUE_CENTRE_URL: 'https://rescue.example.org/cap',
     RESCUE_CENTRE_TOKEN: 'secret',
+    SMTP_URL: 'smtps://mail.example.org',
+    MAIL_FROM: 'Vigie <alerts@example.org>',
     ...changes
   })
 }
@@ -49,6 +51,17 @@ describe('the settings check', () => {
     const SIGN_IN_PROVIDERS = providersAt('http://127.0.0.1.example.org/keys')
 
     assert.throws(() => readWith({ SIGN_IN_PROVIDERS }), /google\.jwksUrl must use TLS/)
+  })
+
+  it('refuses a mail address on which TLS is optional', () => {
+    assert.throws(
+      () => readWith({ SMTP_URL: 'smtp://mail.example.org:587' }),
+      /SMTP_URL must use TLS/
+    )
+  })
+
+  it('accepts a mail address that insists on STARTTLS', () => {
+    assert.doesNotThrow(() => readWith({ SMTP_URL: 'smtp://mail.example.org:587?requireTLS=true' }))
   })
 
   it('accepts an address without TLS on loopback', () => {

@@ -18,7 +18,7 @@ export function answerError(log) {
     const refusal = asRefusal(error)
     if (refusal) {
       log.info({ route, status: refusal.status }, 'Request refused')
-      response.status(refusal.status).json({ message: refusal.message, field: refusal.field })
+      response.status(refusal.status).json(refusal.body)
     } else {
       log.error({ route, err: error }, 'Request failed')
       response.status(500).json({ message: 'The server could not do this. Try again.' })

@@ -8,6 +8,7 @@ import { openDatabase } from './db/database.js'
 import { openJobQueue } from './db/jobQueue.js'
 import { migrate } from './db/migrate.js'
 import { listenForSignals } from './db/signals.js'
+import { createMailGateway } from './gateways/mail.js'
 import { createRescueCentre } from './gateways/rescueCentre.js'
 import { createSmsGateway } from './gateways/sms.js'
 import { sendCaseMessage } from './rescue/outbox.js'
@@ -37,6 +38,7 @@ export async function startServer({ config, log, now = () => new Date() }) {
     guessLimits: createGuessLimits(db.pool),
     checkIdentity: createIdentityCheck(config.SIGN_IN_PROVIDERS),
     gateways: {
+      mail: createMailGateway(config),
       sms: createSmsGateway(config),
       rescueCentre: createRescueCentre(config)
     }
@@ -54,6 +56,7 @@ export async function startServer({ config, log, now = () => new Date() }) {
   async function stop() {
     await once(httpServer.close(), 'close')
     await jobs.stop()
+    context.gateways.mail.close()
     await Promise.all([signals.close(), db.close(), jobDb.close()])
   }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { Router } from 'express'
 
-import { signInInput } from '../../rules/inputs/accounts.js'
+import { parseProfileChanges, signInInput } from '../../rules/inputs/accounts.js'
 import { parseInput } from '../../rules/inputs/parseInput.js'
 import { Refusal } from '../../rules/Refusal.js'
 import { newUser } from './records.js'
@@ -39,6 +39,13 @@ export function accountRoutes(records) {
   })
 
   router.get('/me', (request, response) => response.json(request.user))
+
+  router.put('/me', (request, response) => {
+    const { user } = request
+    const { email, ...changes } = parseProfileChanges(request.body)
+    if (email) user.pendingEmail = email === user.email ? null : email
+    response.json(Object.assign(user, changes))
+  })
 
   return router
 }

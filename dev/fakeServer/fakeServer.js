@@ -11,6 +11,7 @@ import { createTestBeacon } from '../testing/testBeacon.js'
 import { accountRoutes, openSession } from './accountRoutes.js'
 import { alertRoutes } from './alertRoutes.js'
 import { beaconRoutes } from './beaconRoutes.js'
+import { peopleRoutes } from './peopleRoutes.js'
 import { addMember, newBeacon, newUser, takeReport } from './records.js'
 
 /** The API in memory, for screen tests. The specs in `contract/` keep it true to the real one. */
@@ -30,8 +31,10 @@ export async function startFakeServer() {
   }
 
   const app = express()
-  app.use(express.json(), answerAsSet)
-  app.use(accountRoutes(records), beaconRoutes(records, now), alertRoutes(records, now))
+  app.use(express.json(), express.raw({ type: 'image/*' }), answerAsSet)
+  for (const routes of [accountRoutes, beaconRoutes, peopleRoutes, alertRoutes])
+    app.use(routes(records, now))
+  app.use((request, response) => response.status(404).json({ message: 'Unknown route' }))
   app.use(answerRefusal)
   const { url, stop } = await listen(app)
 
@@ -87,5 +90,5 @@ export async function startFakeServer() {
 
 function answerRefusal(error, request, response, next) {
   if (!(error instanceof Refusal)) return next(error)
-  response.status(error.status).json({ message: error.message, field: error.field })
+  response.status(error.status).json(error.body)
 }

@@ -10,7 +10,14 @@ import { beaconAsSeen } from '../../rules/visibility.js'
 // The fake server's data. A beacon's record holds its own members, fixes and alerts.
 
 export function newUser(profile) {
-  const blank = { displayName: null, email: null, phoneE164: null, gearNote: null, photoUrl: null }
+  const blank = {
+    displayName: null,
+    email: null,
+    pendingEmail: null,
+    phoneE164: null,
+    gearNote: null,
+    photoUrl: null
+  }
   return { id: randomUUID(), ...blank, language: 'en', timeZone: 'Europe/Paris', ...profile }
 }
 

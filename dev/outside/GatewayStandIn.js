@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events'
 
-const HTTP_FAULTS = { fail: 503, refuse: 403 }
+export const HTTP_STATUS_BY_OUTCOME = { ok: 202, fail: 503, refuse: 403 }
 
 /**
  * What the stand-ins for the SMS gateway, the mail server and the rescue centre share. Each lists
@@ -10,30 +10,30 @@ export class GatewayStandIn extends EventEmitter {
   mode = 'ok'
   attempts = []
   received = []
-  #hangUps = []
+  #hanging = []
 
-  accept(message) {
-    const stamped = { at: Date.now(), ...message }
-    this.received.push(stamped)
-    this.emit('message', stamped)
-  }
-
-  answerHttp(response, message) {
+  /** Resolves with the outcome to answer with: 'ok', 'fail' or 'refuse'. */
+  async offer(content) {
+    const message = { at: performance.now(), ...content }
     this.attempts.push(message)
-    if (this.mode === 'hang') return this.#hangUps.push(() => response.destroy())
-    if (this.mode === 'ok') this.accept(message)
-    response.sendStatus(HTTP_FAULTS[this.mode] ?? 202)
-  }
+    if (this.mode === 'hang') return new Promise(resolve => this.#hanging.push(resolve))
 
-  reset() {
-    for (const hangUp of this.#hangUps.splice(0)) hangUp()
-    this.mode = 'ok'
-    this.attempts = []
-    this.received = []
+    if (this.mode === 'ok') {
+      this.received.push(message)
+      this.emit('message', message)
+    }
+    return this.mode
   }
 
   /** Returns what has come since the last call. */
   take() {
     return this.received.splice(0)
+  }
+
+  reset() {
+    for (const resolve of this.#hanging.splice(0)) resolve('fail')
+    this.mode = 'ok'
+    this.attempts = []
+    this.received = []
   }
 }

@@ -2,7 +2,7 @@ import express from 'express'
 import { XMLParser } from 'fast-xml-parser'
 
 import { listen } from '../listen.js'
-import { GatewayStandIn } from './GatewayStandIn.js'
+import { GatewayStandIn, HTTP_STATUS_BY_OUTCOME } from './GatewayStandIn.js'
 
 export const RESCUE_CENTRE_TOKEN = 'development'
 
@@ -11,12 +11,13 @@ export async function startRescueCentre() {
   const parser = new XMLParser({ parseTagValue: false })
 
   const app = express()
-  app.post('/cap', express.text({ type: 'application/cap+xml' }), (request, response) => {
+  app.post('/cap', express.text({ type: 'application/cap+xml' }), async (request, response) => {
     if (request.get('Authorization') !== `Bearer ${RESCUE_CENTRE_TOKEN}`) {
       return response.sendStatus(401)
     }
     const xml = request.body
-    centre.answerHttp(response, { xml, ...parser.parse(xml).alert })
+    const outcome = await centre.offer({ xml, ...parser.parse(xml).alert })
+    response.sendStatus(HTTP_STATUS_BY_OUTCOME[outcome])
   })
   return Object.assign(centre, await listen(app))
 }

@@ -1,4 +1,5 @@
 import { startIdentityProvider } from './identityProvider.js'
+import { startMailServer } from './mailServer.js'
 import { RESCUE_CENTRE_TOKEN, startRescueCentre } from './rescueCentre.js'
 import { SMS_INBOUND_SECRET, startSmsGateway } from './smsGateway.js'
 
@@ -7,7 +8,8 @@ export async function startOutside() {
   const identity = await startIdentityProvider()
   const sms = await startSmsGateway()
   const rescueCentre = await startRescueCentre()
-  const gateways = { sms, rescueCentre }
+  const mail = await startMailServer()
+  const gateways = { mail, sms, rescueCentre }
 
   return {
     identity,
@@ -16,6 +18,8 @@ export async function startOutside() {
     settings: {
       BEACON_KEYS_SECRET: 'de'.repeat(32),
       SIGN_IN_PROVIDERS: JSON.stringify({ google: identity.settings, apple: identity.settings }),
+      SMTP_URL: mail.url,
+      MAIL_FROM: 'Vigie <alerts@example.org>',
       SMS_GATEWAY_URL: `${sms.url}/cgi-bin/sendsms?username=vigie&password=development`,
       SMS_INBOUND_SECRET,
       RESCUE_CENTRE_URL: `${rescueCentre.url}/cap`,

@@ -1,7 +1,7 @@
 import { tellPanel } from './panelClient'
 import Select from './Select'
 
-const GATEWAYS = { rescueCentre: 'Rescue centre', sms: 'SMS gateway' }
+const GATEWAYS = { rescueCentre: 'Rescue centre', sms: 'SMS gateway', mail: 'Mail server' }
 const MODES = { ok: 'Working', fail: 'Failing', hang: 'Hanging', refuse: 'Refusing' }
 
 export default function GatewayControls({ modes }) {

@@ -6,3 +6,9 @@ export async function addCrew(server, settings) {
   const beacon = await server.addBeacon({ owner, wearer, referents: [referent], settings })
   return { owner, wearer, referent, beacon }
 }
+
+/** The address of the membership that holds a role. */
+export async function membershipPath({ owner, beacon }, role) {
+  const { body: members } = await owner.get(`${beacon.path}/members`)
+  return `${beacon.path}/members/${members.find(member => member.role === role).id}`
+}

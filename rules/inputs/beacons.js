@@ -6,11 +6,16 @@ import {
   MIN_ZONE_RADIUS_M,
   SHARE_MODES
 } from '../settings.js'
+import { name } from './text.js'
 
 export const linkInput = z.object({
   serial: z.string().trim().min(1, 'Enter the serial number'),
   code: z.string().trim().min(1, 'Enter the activation code')
 })
+
+export const renameInput = z.object({ name })
+
+export const transferInput = z.object({ userId: z.string() })
 
 const RADIUS_RANGE = 'The radius must be between 100 m and 20 km'
 

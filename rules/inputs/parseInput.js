@@ -6,7 +6,7 @@ export function parseInput(schema, input = {}) {
   if (result.success) return result.data
 
   const [issue] = result.error.issues
-  throw new Refusal(400, issue.message, issue.path.at(-1))
+  throw new Refusal(400, issue.message, { field: issue.path.at(-1) })
 }
 
 function describeIssue(issue) {

@@ -6,7 +6,10 @@ const HOUR_S = 3600
 
 export function createGuessLimits(pool) {
   return {
-    activationCodes: createGuessLimit(pool, { name: 'activation', missesPerHour: 10 })
+    activationCodes: createGuessLimit(pool, { name: 'activation', missesPerHour: 10 }),
+    emailCodes: createGuessLimit(pool, { name: 'emailCode', missesPerHour: 10 }),
+    newAddresses: createGuessLimit(pool, { name: 'newAddress', missesPerHour: 10 }),
+    invitedAddresses: createGuessLimit(pool, { name: 'invitation', missesPerHour: 30 })
   }
 }
 

@@ -17,11 +17,58 @@ export function selectUser(db, userId) {
   return db.row(
     `SELECT id, display_name AS "displayName", email, phone_e164 AS "phoneE164",
             gear_note AS "gearNote", language, time_zone AS "timeZone", created_at AS "createdAt",
-            ${PHOTO_URL} AS "photoUrl"
+            ${PHOTO_URL} AS "photoUrl",
+            (SELECT nullif(email_changes.email, users.email)
+             FROM email_changes
+             WHERE user_id = users.id) AS "pendingEmail"
      FROM users
      WHERE id = $1`,
     [userId]
   )
+}
+
+export function selectUserByEmail(db, email) {
+  return db.row('SELECT id FROM users WHERE email = $1', [email])
+}
+
+/** Fields that are left out stay as they are. Only the gear note can be emptied. */
+export function updateUser(db, userId, { displayName, phoneE164, language, timeZone, gearNote }) {
+  return db.rows(
+    `UPDATE users
+     SET display_name = coalesce($2, display_name),
+         phone_e164 = coalesce($3, phone_e164),
+         language = coalesce($4, language),
+         time_zone = coalesce($5, time_zone),
+         gear_note = CASE WHEN $6 THEN $7 ELSE gear_note END
+     WHERE id = $1`,
+    [userId, displayName, phoneE164, language, timeZone, gearNote !== undefined, gearNote]
+  )
+}
+
+export function deleteUser(db, userId) {
+  return db.rows('DELETE FROM users WHERE id = $1', [userId])
+}
+
+export function upsertEmailChange(db, { userId, email, codeHash, now }) {
+  return db.rows(
+    `INSERT INTO email_changes (user_id, email, code_hash, sent_at)
+     VALUES ($1, $2, $3, $4)
+     ON CONFLICT (user_id) DO UPDATE SET email = $2, code_hash = $3, sent_at = $4`,
+    [userId, email, codeHash, now]
+  )
+}
+
+export function selectEmailChange(db, userId) {
+  return db.row(
+    `SELECT email, code_hash AS "codeHash", sent_at AS "sentAt"
+     FROM email_changes
+     WHERE user_id = $1`,
+    [userId]
+  )
+}
+
+export function deleteEmailChange(db, userId) {
+  return db.rows('DELETE FROM email_changes WHERE user_id = $1', [userId])
 }
 
 /** Returns false when the address belongs to another account. */
@@ -45,4 +92,32 @@ export function selectSession(db, tokenHash) {
 
 export function deleteSession(db, sessionId) {
   return db.rows('DELETE FROM sessions WHERE id = $1', [sessionId])
+}
+
+export function upsertPhoto(db, { userId, jpeg }) {
+  return db.rows(
+    `INSERT INTO photos (user_id, jpeg)
+     VALUES ($1, $2)
+     ON CONFLICT (user_id) DO UPDATE SET id = excluded.id, jpeg = excluded.jpeg`,
+    [userId, jpeg]
+  )
+}
+
+export function deletePhoto(db, userId) {
+  return db.rows('DELETE FROM photos WHERE user_id = $1', [userId])
+}
+
+/** A photo is for its own person, and for those who share a beacon with them. */
+export function selectPhotoForViewer(db, { photoId, userId }) {
+  return db.row(
+    `SELECT jpeg
+     FROM photos
+     WHERE id = $1 AND (user_id = $2 OR EXISTS (
+       SELECT
+       FROM memberships AS subject
+       JOIN memberships AS viewer USING (beacon_id, status)
+       WHERE subject.user_id = photos.user_id AND viewer.user_id = $2 AND status = 'active'
+     ))`,
+    [photoId, userId]
+  )
 }

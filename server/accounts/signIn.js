@@ -7,7 +7,7 @@ export async function signIn(context, credentials) {
   const identity = await context.checkIdentity(credentials)
 
   // What the provider leaves out, or gives in a form that we cannot use, the profile form asks for.
-  const displayName = name.catch(null).parse(identity.name)
+  const displayName = name.catch(null).parse(identity.name ?? credentials.name)
   const email = emailAddress.catch(null).parse(identity.confirmedEmail)
 
   const user = await upsertUser(db, { ...identity, displayName })

@@ -1,6 +1,6 @@
 import { inTransaction } from '../db/database.js'
 import { insertBeacon, selectFactoryRecord } from './queries.js'
-import { hashActivationCode, sealBeaconKey, unsealBeaconKey } from './secrets.js'
+import { hashCode, sealBeaconKey, unsealBeaconKey } from './secrets.js'
 
 /** Stores all the beacons of a factory file, or none. */
 export function importBeacons(context, beacons) {
@@ -9,7 +9,7 @@ export function importBeacons(context, beacons) {
     let imported = 0
 
     for (const beacon of beacons) {
-      const codeHash = hashActivationCode(config, beacon.code)
+      const codeHash = hashCode(config, beacon.code)
       const sealedKey = sealBeaconKey(config, beacon.key)
       if (await insertBeacon(db, { ...beacon, codeHash, sealedKey })) {
         imported += 1

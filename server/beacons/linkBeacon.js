@@ -4,7 +4,7 @@ import { inTransaction } from '../db/database.js'
 import { upsertMembership } from '../people/queries.js'
 import { lockBeacon, markLinked, selectFactoryRecord } from './queries.js'
 import { readBeacon } from './readBeacons.js'
-import { hashActivationCode } from './secrets.js'
+import { hashCode } from './secrets.js'
 
 export async function linkBeacon(context, userId, label) {
   const beaconId = await findBeaconId(context, label)
@@ -27,5 +27,5 @@ export async function linkBeacon(context, userId, label) {
 async function findBeaconId({ db, config }, { serial, code }) {
   const parsed = parseSerial(serial)
   const beacon = parsed && (await selectFactoryRecord(db, parsed.number))
-  return beacon?.codeHash.equals(hashActivationCode(config, code)) ? beacon.id : null
+  return beacon?.codeHash.equals(hashCode(config, code)) ? beacon.id : null
 }

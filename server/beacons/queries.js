@@ -36,6 +36,18 @@ export function lockBeacon(db, beaconId) {
   )
 }
 
+/** Always in the same order, so that two such calls cannot deadlock. */
+export function lockBeaconsOfUser(db, userId) {
+  return db.rows(
+    `SELECT id
+     FROM beacons
+     WHERE id IN (SELECT beacon_id FROM memberships WHERE user_id = $1)
+     ORDER BY id
+     FOR NO KEY UPDATE`,
+    [userId]
+  )
+}
+
 export function markLinked(db, { beaconId, userId, now }) {
   return db.rows(
     `UPDATE beacons
@@ -45,6 +57,42 @@ export function markLinked(db, { beaconId, userId, now }) {
          subscription_ends_at = coalesce(subscription_ends_at, $3::timestamptz + interval '1 year')
      WHERE id = $1`,
     [beaconId, userId, now]
+  )
+}
+
+export async function markUnlinked(db, beaconId) {
+  await db.rows('DELETE FROM memberships WHERE beacon_id = $1', [beaconId])
+  await db.rows(
+    `UPDATE beacons
+     SET owner_id = NULL, name = NULL, powered_on = false, battery_pct = NULL
+     WHERE id = $1`,
+    [beaconId]
+  )
+}
+
+export function updateName(db, { beaconId, name }) {
+  return db.rows('UPDATE beacons SET name = $2 WHERE id = $1', [beaconId, name])
+}
+
+export async function updateOwner(db, { beaconId, userId }) {
+  await db.rows('UPDATE beacons SET owner_id = $2 WHERE id = $1', [beaconId, userId])
+  await db.rows(
+    `UPDATE memberships
+     SET user_id = $2
+     WHERE beacon_id = $1 AND role = 'owner'`,
+    [beaconId, userId]
+  )
+}
+
+export async function deleteTrack(db, { beaconId, now }) {
+  await db.rows('DELETE FROM alerts WHERE beacon_id = $1', [beaconId])
+  await db.rows('DELETE FROM fixes WHERE beacon_id = $1', [beaconId])
+  await db.rows('UPDATE beacon_settings SET share_mode = DEFAULT WHERE beacon_id = $1', [beaconId])
+  await db.rows(
+    `UPDATE beacons
+     SET last_fix_at = NULL, erased_at = $2
+     WHERE id = $1`,
+    [beaconId, now]
   )
 }
 

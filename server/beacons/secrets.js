@@ -3,7 +3,7 @@ import { createHmac } from 'node:crypto'
 import { compactLabel } from '../../rules/boxLabel.js'
 import { seal, unseal } from './sealing.js'
 
-export function hashActivationCode(config, code) {
+export function hashCode(config, code) {
   return createHmac('sha256', config.BEACON_KEYS_SECRET).update(compactLabel(code)).digest()
 }
 

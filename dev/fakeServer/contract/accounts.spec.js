@@ -44,6 +44,45 @@ describeContract('accounts', server => {
     assertRefused(response, 400, 'Missing idToken')
   })
 
+  it('saves the fields given and keeps the others', async () => {
+    const account = await server.addAccount({ gearNote: 'Red kite' })
+
+    const { body } = await account.put('/me', {
+      displayName: ' Léa\n Martin ',
+      phoneE164: '06 12 34 56 78'
+    })
+
+    assert.deepEqual(
+      [body.displayName, body.phoneE164, body.gearNote],
+      ['Léa Martin', '+33612345678', 'Red kite']
+    )
+  })
+
+  it('empties the gear note', async () => {
+    const account = await server.addAccount({ gearNote: 'Red kite' })
+
+    const { body } = await account.put('/me', { gearNote: '' })
+
+    assert.equal(body.gearNote, null)
+  })
+
+  it('saves nothing when one field is bad', async () => {
+    const account = await server.addAccount({ gearNote: 'Red kite' })
+
+    const response = await account.put('/me', { gearNote: 'Blue', displayName: 'x'.repeat(81) })
+
+    assert.deepEqual(response.body, { message: 'Maximum 80 characters', field: 'displayName' })
+    assert.equal((await account.get('/me')).body.gearNote, 'Red kite')
+  })
+
+  it('keeps the old address while a new one waits for its code', async () => {
+    const account = await server.addAccount()
+
+    const { body } = await account.put('/me', { email: ' New@Example.org ' })
+
+    assert.deepEqual([body.email, body.pendingEmail], [account.email, 'new@example.org'])
+  })
+
   it('refuses an unknown session token', async () => {
     const response = await createApiClient(server.url, 'made-up').get('/beacons')
 
