@@ -33,6 +33,11 @@ const DEVICE_LIBRARIES = [
   'react-native-keychain',
   'react-native-localize',
   'react-native-maps',
+  'react-native-image-picker',
+  'react-native-permissions',
+  'react-native-vision-camera-barcode-scanner',
+  '@invertase/react-native-apple-authentication',
+  '@react-native-google-signin/google-signin',
   { name: 'react-native', importNames: ['AppState', 'Linking', 'Share'] }
 ]
 

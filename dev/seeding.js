@@ -4,6 +4,7 @@ import { DEFAULT_SETTINGS } from '../rules/settings.js'
 import { importBeacons } from '../server/beacons/importBeacons.js'
 import { linkBeacon } from '../server/beacons/linkBeacon.js'
 import { upsertMembership } from '../server/people/queries.js'
+import { BOXED_BEACON } from './samples/beacons.js'
 
 // Puts ready-made accounts and beacons into a real server's database, for the samples and tests.
 
@@ -12,7 +13,7 @@ export function factoryBeacon(number) {
   return {
     number,
     serial: `VG-${number}`,
-    code: '7KQ4-M2XP-9HTD',
+    code: BOXED_BEACON.code,
     key: hash('sha256', `development key ${number}`, 'buffer'),
     simNumber: `+3370000${String(number).padStart(8, '0')}`,
     firmware: '1.4.2'

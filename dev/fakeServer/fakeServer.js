@@ -31,7 +31,7 @@ export async function startFakeServer() {
   }
 
   const app = express()
-  app.use(express.json(), express.raw({ type: 'image/*' }), answerAsSet)
+  app.use(express.json(), express.raw(), answerAsSet)
   for (const routes of [accountRoutes, beaconRoutes, peopleRoutes, alertRoutes])
     app.use(routes(records, now))
   app.use((request, response) => response.status(404).json({ message: 'Unknown route' }))

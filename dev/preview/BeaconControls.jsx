@@ -1,5 +1,6 @@
 import { useState } from 'react'
 
+import { BOXED_BEACON } from '../samples/beacons'
 import { tellPanel } from './panelClient'
 import Select from './Select'
 
@@ -50,6 +51,9 @@ export default function BeaconControls({ beacons }) {
           </button>
         ))}
       </div>
+      <p>
+        A spare one to link: {BOXED_BEACON.serial}, {BOXED_BEACON.code}
+      </p>
     </>
   )
 }

@@ -4,14 +4,18 @@ import { DEFAULT_SEA_RESCUE_NUMBER } from '../../rules/emergencyNumbers'
 import App from '../../src/App'
 import { appState } from '../../src/platform/appState'
 import { clock } from '../../src/platform/clock'
+import { BOXED_BEACON } from '../samples/beacons'
 import ChartMap from '../standIns/ChartMap'
 import Chooser from '../standIns/Chooser'
 import { createConnection } from '../standIns/connection'
 import { createDialer } from '../standIns/dialer'
 import { createKeychain } from '../standIns/keychain'
+import { createPermissions } from '../standIns/permissions'
 import { createFakePush } from '../standIns/push'
+import { createScanner } from '../standIns/scanner'
 import { createStorage } from '../standIns/storage'
 import { createTestLogins } from '../standIns/testLogins'
+import { photoPicker } from './photoPicker'
 
 function showInPanel(title, text) {
   const detail = { at: Date.now(), title, text }
@@ -29,6 +33,7 @@ followNetworkSwitch()
 const services = {
   apiUrl,
   seaRescueNumber: DEFAULT_SEA_RESCUE_NUMBER,
+  supportContact: 'support@example.org',
   appState,
   clock,
   connection,
@@ -39,11 +44,14 @@ const services = {
     country: 'FR',
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone
   },
+  permissions: createPermissions(),
+  photoPicker,
   push: createFakePush(),
   sharing: { shareText: async text => showInPanel('Shared', text) },
   signInProviders: createTestLogins('/identity'),
   storage: createStorage(sessionStorage),
-  MapView: ChartMap
+  MapView: ChartMap,
+  Scanner: createScanner(BOXED_BEACON)
 }
 
 createRoot(document.getElementById('app')).render(

@@ -34,6 +34,8 @@ export const SAMPLE_BEACONS = [
 export const BOXED_BEACON = {
   number: 104217,
   name: 'VG-104217',
+  serial: 'VG-104217',
+  code: '7KQ4-M2XP-9HTD',
   batteryPct: 100,
   position: { lat: 47.552, lon: -3.06 }
 }

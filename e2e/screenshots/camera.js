@@ -30,6 +30,13 @@ export async function createCamera({ browser, previewUrl }, phone) {
       .click()
   }
 
+  function type(key, text) {
+    return page
+      .getByRole('textbox', { name: t(key) })
+      .last()
+      .fill(text)
+  }
+
   async function restart() {
     await page.goto(`${previewUrl}desk.css`)
     await page.evaluate('sessionStorage.clear()')
@@ -61,7 +68,7 @@ export async function createCamera({ browser, previewUrl }, phone) {
     )
   }
 
-  return { page, t, setNetwork, press, restart, signInAs, see, shoot }
+  return { page, t, setNetwork, press, type, restart, signInAs, see, shoot }
 }
 
 async function loadTranslations(language) {

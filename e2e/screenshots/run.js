@@ -3,6 +3,7 @@ import { rm } from 'node:fs/promises'
 import { startJourney } from '../preview.js'
 import { createCamera, FOLDER } from './camera.js'
 import { tourFirstRun } from './tourFirstRun.js'
+import { tourManaging } from './tourManaging.js'
 import { tourRescue } from './tourRescue.js'
 import { tourTracking } from './tourTracking.js'
 
@@ -21,7 +22,8 @@ async function photograph(phone) {
   const journey = await startJourney()
   try {
     const camera = await createCamera(journey, phone)
-    for (const tour of [tourFirstRun, tourTracking, tourRescue]) await tour(camera, journey)
+    for (const tour of [tourFirstRun, tourTracking, tourRescue, tourManaging])
+      await tour(camera, journey)
   } finally {
     await journey.stop()
   }

@@ -8,10 +8,16 @@ import { useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 
 import { selectAuthStatus } from '../store/auth'
+import { selectProfile } from '../store/cache'
+import AddBeaconScreen from './AddBeaconScreen/AddBeaconScreen'
 import AlertScreen from './AlertScreen/AlertScreen'
 import BeaconScreen from './BeaconScreen/BeaconScreen'
 import HomeScreen from './HomeScreen/HomeScreen'
 import { usePush } from './hooks/usePush'
+import InvitationsScreen from './InvitationsScreen/InvitationsScreen'
+import PeopleScreen from './PeopleScreen/PeopleScreen'
+import ProfileScreen from './ProfileScreen/ProfileScreen'
+import RegisterScreen from './RegisterScreen/RegisterScreen'
 import SignInScreen from './SignInScreen/SignInScreen'
 
 const Stack = createNativeStackNavigator()
@@ -24,7 +30,10 @@ export default function Navigator() {
 function SignedInStack() {
   const { dark, colors } = useTheme()
   const navigation = useNavigationContainerRef()
+  const profile = useSelector(selectProfile)
   usePush(navigation)
+
+  const mustRegister = profile !== null && !(profile.displayName && profile.phoneE164)
 
   const { background } = colors
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background } }
@@ -32,9 +41,13 @@ function SignedInStack() {
   return (
     <NavigationContainer ref={navigation} theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Home" component={mustRegister ? RegisterScreen : HomeScreen} />
         <Stack.Screen name="Beacon" component={BeaconScreen} />
         <Stack.Screen name="Alert" component={AlertScreen} />
+        <Stack.Screen name="People" component={PeopleScreen} />
+        <Stack.Screen name="AddBeacon" component={AddBeaconScreen} />
+        <Stack.Screen name="Invitations" component={InvitationsScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   )

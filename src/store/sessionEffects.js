@@ -1,16 +1,22 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit'
 
-import { api } from './api'
+import { accountApi, api } from './api'
 import { signedIn, signedOut } from './auth'
 import { resumeHandoffs } from './rescue'
 
 /** What follows the start and the end of a session, however they came about. */
-export function createSessionEffects({ keychain }) {
+export function createSessionEffects({ keychain, locale }) {
   const listener = createListenerMiddleware()
 
   listener.startListening({
     actionCreator: signedIn,
-    effect: (action, { dispatch }) => dispatch(resumeHandoffs())
+    effect(action, { dispatch }) {
+      dispatch(resumeHandoffs())
+
+      // Alert messages follow the language and time zone of the phone that was used last.
+      const { language, timeZone } = locale
+      dispatch(accountApi.endpoints.saveProfile.initiate({ language, timeZone }))
+    }
   })
 
   listener.startListening({

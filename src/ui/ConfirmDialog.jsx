@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, ScrollView } from 'react-native'
 import { Button, Dialog, Portal, Text } from 'react-native-paper'
@@ -5,7 +6,10 @@ import { Button, Dialog, Portal, Text } from 'react-native-paper'
 import { useStyles } from '../styles/useStyles'
 import Notice from './Notice'
 
-/** Shown for as long as it is rendered. `problem` says why the last confirmation failed. */
+/**
+ * Shown for as long as it is rendered. `problem` says why the last confirmation failed.
+ * A field inside takes `defaultValue`: a portal renders late, so `value` would make the cursor jump.
+ */
 export default function ConfirmDialog({
   title,
   text,
@@ -20,6 +24,10 @@ export default function ConfirmDialog({
 }) {
   const { t } = useTranslation()
   const styles = useStyles(stylesFor)
+
+  // A portal is above every screen, and must not cover an alert that opens over its own.
+  const isFocused = useIsFocused()
+  if (!isFocused) return null
 
   return (
     <Portal>

@@ -17,6 +17,6 @@ function stylesFor({ colors, grid, corner }) {
       borderRadius: corner,
       overflow: 'hidden'
     },
-    padded: { gap: grid(1), padding: grid(2) }
+    padded: { gap: grid(1.25), padding: grid(2) }
   }
 }

@@ -38,11 +38,23 @@ export async function relaunchApp(phone) {
   await start(phone)
 }
 
+/** Of several matches, presses the last: a dialog comes after the screen that it covers. */
 export async function press(name, role = 'button') {
-  const element = await screen.findByRole(role, { name, disabled: false })
+  const element = (await screen.findAllByRole(role, { name, disabled: false })).at(-1)
   await happen(() => {
     fireEvent.press(element)
   })
+}
+
+export async function type(label, text) {
+  const input = await screen.findByLabelText(label)
+  await happen(() => fireEvent.changeText(input, text))
+}
+
+/** Resolves with the body of the first request to the route, once there is one. */
+export async function requestTo(route) {
+  await waitFor(() => expect(server.requestsTo(route)).not.toEqual([]))
+  return server.requestsTo(route)[0].body
 }
 
 /** Makes something happen outside the app, and lets the app react to it. */

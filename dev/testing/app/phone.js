@@ -2,6 +2,7 @@ import { createAppState } from '../../standIns/appState'
 import { createConnection } from '../../standIns/connection'
 import { createDialer } from '../../standIns/dialer'
 import { createKeychain } from '../../standIns/keychain'
+import { createPermissions } from '../../standIns/permissions'
 import { createFakePush } from '../../standIns/push'
 import { createStorage } from '../../standIns/storage'
 import StubMap from '../../standIns/StubMap'
@@ -11,12 +12,14 @@ export function createTestPhone(server, changes) {
   return {
     apiUrl: server.url,
     seaRescueNumber: '196',
+    supportContact: 'support@example.org',
     appState: createAppState(),
     clock: server.clock,
     connection: createConnection(),
     dialer: createDialer(),
     keychain: createKeychain(),
     locale: { language: 'en', country: 'FR', timeZone: 'Europe/Paris' },
+    permissions: createPermissions(),
     push: createFakePush(),
     sharing: { shareText: jest.fn(async () => {}) },
     signInProviders: {},

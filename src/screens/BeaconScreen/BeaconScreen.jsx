@@ -9,6 +9,7 @@ import StaleNotice from '../components/StaleNotice'
 import { useBeacon } from '../hooks/useBeacon'
 import BeaconMap from './components/BeaconMap'
 import BeaconSummary from './components/BeaconSummary'
+import BeaconTiles from './components/BeaconTiles'
 
 export default function BeaconScreen({ route }) {
   const { t } = useTranslation()
@@ -16,7 +17,11 @@ export default function BeaconScreen({ route }) {
 
   if (!beacon) return <BeaconGone />
   return (
-    <Page title={beacon.name} subtitle={wearerWords(t, beacon)}>
+    <Page
+      title={beacon.name}
+      subtitle={wearerWords(t, beacon)}
+      actions={<BeaconTiles beaconId={beacon.id} />}
+    >
       <PageScroll>
         {beacon.openAlerts.map(alert => (
           <AlertLink key={alert.id} alert={alert} />

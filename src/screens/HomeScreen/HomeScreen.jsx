@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next'
-import { Icon, useTheme } from 'react-native-paper'
+import { FAB, Icon, useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 
 import { useBeaconsQuery } from '../../store/api'
 import { selectBeacons } from '../../store/cache'
 import { selectIsOffline } from '../../store/connection'
-import { EmptyState } from '../../ui'
+import { useStyles } from '../../styles/useStyles'
+import { EmptyState, RoundButton } from '../../ui'
 import EmergencyCalls from '../components/EmergencyCalls'
 import NotLoaded from '../components/NotLoaded'
 import Page from '../components/Page'
@@ -13,23 +14,38 @@ import PageScroll from '../components/PageScroll'
 import { usePolled } from '../hooks/usePolled'
 import BeaconList from './components/BeaconList'
 import FirstSteps from './components/FirstSteps'
+import HomeNotices from './components/HomeNotices'
 
-export default function HomeScreen() {
+export default function HomeScreen({ navigation }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
+  const styles = useStyles(stylesFor)
   const beaconsQuery = usePolled(useBeaconsQuery)
   const beacons = useSelector(selectBeacons)
   const isOffline = useSelector(selectIsOffline)
+
   const isEmpty = beacons?.length === 0
+  const hasBeacons = beacons?.length > 0
+
+  const profileButton = (
+    <RoundButton
+      isOnHeader
+      icon="account-circle"
+      label={t('profile.title')}
+      onPress={() => navigation.navigate('Profile')}
+    />
+  )
 
   return (
     <Page
       title={t('common.appName')}
       left={<Icon source="lighthouse-on" size={26} color={colors.onHeader} />}
+      right={profileButton}
       actions={isOffline ? <EmergencyCalls /> : isEmpty && <FirstSteps />}
     >
+      <HomeNotices />
       {!beacons && <NotLoaded query={beaconsQuery} />}
-      {beacons?.length > 0 && <BeaconList beacons={beacons} />}
+      {hasBeacons && <BeaconList beacons={beacons} />}
       {isEmpty && (
         <PageScroll>
           <EmptyState
@@ -39,6 +55,21 @@ export default function HomeScreen() {
           />
         </PageScroll>
       )}
+      {hasBeacons && !isOffline && (
+        <FAB
+          icon="plus"
+          label={t('home.addBeacon')}
+          color={colors.onPrimary}
+          style={styles.add}
+          onPress={() => navigation.navigate('AddBeacon')}
+        />
+      )}
     </Page>
   )
+}
+
+function stylesFor({ colors, grid }) {
+  return {
+    add: { position: 'absolute', right: grid(2), bottom: grid(2), backgroundColor: colors.primary }
+  }
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
-import { launchApp, press, relaunchApp, server } from '../../../dev/testing/app'
+import { launchApp, passTime, press, relaunchApp, server } from '../../../dev/testing/app'
+import { SECOND_MS } from '../../../rules/time'
 
 function launchWithGoogle(google) {
   return launchApp(null, { signInProviders: { google } })
@@ -26,6 +27,16 @@ describe('Sign-in', () => {
     await screen.findByText('No beacon yet')
 
     await relaunchApp(phone)
+
+    expect(await screen.findByText('No beacon yet')).toBeOnTheScreen()
+  })
+
+  it('lasts through a keychain that throws at launch', async () => {
+    const phone = await launchApp(server.addAccount())
+    jest.spyOn(phone.keychain, 'read').mockRejectedValueOnce(new Error('The phone is locked'))
+    await relaunchApp(phone)
+
+    await passTime(SECOND_MS)
 
     expect(await screen.findByText('No beacon yet')).toBeOnTheScreen()
   })

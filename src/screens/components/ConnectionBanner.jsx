@@ -13,7 +13,7 @@ const OUTDATED_AFTER_MS = 5 * MINUTE_MS
 
 const selectBeaconsRequest = beaconsApi.endpoints.beacons.select()
 
-/** Says when the screen shows cached data: offline, or old and still waiting for the server. */
+/** Says when the screen shows cached data: offline, or waiting for a refresh that is failing or overdue. */
 export default function ConnectionBanner() {
   const { t } = useTranslation()
   const { moment } = useTimeWords()
@@ -35,6 +35,9 @@ export default function ConnectionBanner() {
 
 function selectIsCatchingUp(state) {
   const updatedAt = selectUpdatedAt(state)
-  const isOutdated = updatedAt !== null && selectServerTime(state) - updatedAt > OUTDATED_AFTER_MS
-  return isOutdated && selectBeaconsRequest(state).isLoading
+  if (updatedAt === null) return false
+
+  const { error, isLoading } = selectBeaconsRequest(state)
+  const isOutdated = selectServerTime(state) - updatedAt > OUTDATED_AFTER_MS
+  return Boolean(error) || (isOutdated && isLoading)
 }

@@ -4,10 +4,9 @@ import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStyles } from '../../styles/useStyles'
-import { ActionBar } from '../../ui'
+import { ActionBar, RoundButton } from '../../ui'
 import ConnectionBanner from './ConnectionBanner'
 import TopBar from './TopBar'
-import TopBarButton from './TopBarButton'
 
 /** The frame of every signed-in screen: header, banners, content, and pinned `actions`. */
 export default function Page({ actions, children, ...topBarProps }) {
@@ -17,7 +16,12 @@ export default function Page({ actions, children, ...topBarProps }) {
   const { bottom } = useSafeAreaInsets()
 
   const backButton = (
-    <TopBarButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
+    <RoundButton
+      isOnHeader
+      icon="arrow-left"
+      label={t('common.back')}
+      onPress={navigation.goBack}
+    />
   )
 
   return (

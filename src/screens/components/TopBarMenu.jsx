@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Menu } from 'react-native-paper'
 
-import TopBarButton from './TopBarButton'
+import { RoundButton } from '../../ui'
 
 /** Each item is an `{ icon, label, onPress }`. */
 export default function TopBarMenu({ items }) {
@@ -15,7 +15,12 @@ export default function TopBarMenu({ items }) {
   }
 
   const button = (
-    <TopBarButton icon="dots-vertical" label={t('common.more')} onPress={() => setIsOpen(true)} />
+    <RoundButton
+      isOnHeader
+      icon="dots-vertical"
+      label={t('common.more')}
+      onPress={() => setIsOpen(true)}
+    />
   )
 
   return (

@@ -7,6 +7,22 @@ export const beaconsApi = api.injectEndpoints({
     // The whole 24 hours each time: asking only for newer fixes would miss a late SMS.
     track: read(build, beaconId => `/beacons/${beaconId}/fixes`),
 
+    linkBeacon: write(build, label => ({ method: 'POST', path: '/beacons/link', body: label })),
+
+    renameBeacon: write(build, ({ beaconId, name }) => ({
+      method: 'PATCH',
+      path: `/beacons/${beaconId}`,
+      body: { name }
+    })),
+
+    transferBeacon: write(build, ({ beaconId, userId }) => ({
+      method: 'POST',
+      path: `/beacons/${beaconId}/transfer`,
+      body: { userId }
+    })),
+
+    unlinkBeacon: write(build, beaconId => ({ method: 'DELETE', path: `/beacons/${beaconId}` })),
+
     saveSettings: write(build, ({ beaconId, changes }) => ({
       method: 'PUT',
       path: `/beacons/${beaconId}/settings`,
@@ -15,4 +31,12 @@ export const beaconsApi = api.injectEndpoints({
   })
 })
 
-export const { useBeaconsQuery, useTrackQuery, useSaveSettingsMutation } = beaconsApi
+export const {
+  useBeaconsQuery,
+  useTrackQuery,
+  useLinkBeaconMutation,
+  useRenameBeaconMutation,
+  useTransferBeaconMutation,
+  useUnlinkBeaconMutation,
+  useSaveSettingsMutation
+} = beaconsApi

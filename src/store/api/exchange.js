@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js'
 import { parse } from 'date-fns/parse'
 
 const NO_CONTENT = 204
@@ -14,18 +15,23 @@ export async function exchange({ connection, clock }, { url, timeoutMs, ...optio
   try {
     const response = await connection.fetch(url, { ...options, signal: controller.signal })
     const { ok, status, headers } = response
-    const isJson = headers.get('Content-Type')?.includes('json')
-
-    // Vigie answers in JSON. Anything else comes from a proxy or a harbour's Wi-Fi login page.
-    if (!isJson && status !== NO_CONTENT) return null
-
-    const body = isJson ? JSON.parse(await response.text(), timesAsNumbers) : null
+    const body = await readBody(response)
     return { ok, status, body, serverTime: parseDateHeader(headers.get('Date') ?? '') }
   } catch {
     return null
   } finally {
     cancelTimeout()
   }
+}
+
+// Throws for an answer that cannot be Vigie's, such as a proxy's error or a Wi-Fi login page.
+async function readBody(response) {
+  if (response.status === NO_CONTENT) return null
+  if (response.headers.get('Content-Type') === 'image/jpeg') {
+    const bytes = new Uint8Array(await response.arrayBuffer())
+    return `data:image/jpeg;base64,${fromByteArray(bytes)}`
+  }
+  return JSON.parse(await response.text(), timesAsNumbers)
 }
 
 function timesAsNumbers(key, value) {

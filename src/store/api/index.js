@@ -1,5 +1,7 @@
 export * from './actions/sendRequest'
 export * from './actions/sendWithRetries'
+export * from './accountApi'
 export * from './alertsApi'
 export * from './api'
 export * from './beaconsApi'
+export * from './peopleApi'

@@ -1,7 +1,7 @@
 import { createSlice, current, isAnyOf } from '@reduxjs/toolkit'
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query'
 
-import { alertsApi, beaconsApi } from '../api'
+import { accountApi, alertsApi, beaconsApi } from '../api'
 import { signedIn, signedOut } from '../auth/authSlice'
 
 // The last that the server said, which is what the screens show, online or not.
@@ -14,6 +14,14 @@ const EMPTY = {
   // Once true, what is on disk is out of date, even if it has not been read yet.
   supersedesDisk: false
 }
+
+const isProfileAnswer = isAnyOf(
+  accountApi.endpoints.profile.matchFulfilled,
+  accountApi.endpoints.saveProfile.matchFulfilled,
+  accountApi.endpoints.confirmEmail.matchFulfilled,
+  accountApi.endpoints.savePhoto.matchFulfilled,
+  accountApi.endpoints.removePhoto.matchFulfilled
+)
 
 const isAlertAnswer = isAnyOf(
   alertsApi.endpoints.alert.matchFulfilled,
@@ -30,6 +38,9 @@ export const cacheSlice = createSlice({
       .addCase(signedOut, clear)
       .addCase(signedIn, (state, { payload }) => {
         state.profile = payload.profile ?? state.profile
+      })
+      .addMatcher(isProfileAnswer, (state, { payload }) => {
+        state.profile = payload
       })
       .addMatcher(beaconsApi.endpoints.beacons.matchFulfilled, (state, { payload, meta }) =>
         update(current(state), { beacons: payload, updatedAt: meta.baseQueryMeta.answeredAt })

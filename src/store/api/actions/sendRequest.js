@@ -7,16 +7,23 @@ import { exchange } from '../exchange'
 const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS
 
 /** Makes one attempt at a request. Resolves with `{ data, meta }` or `{ error }`, and never rejects. */
-export function sendRequest({ method, path, body, headers, timeoutMs = DEFAULT_TIMEOUT_MS }) {
+export function sendRequest({
+  method,
+  path,
+  body,
+  bytes,
+  headers,
+  timeoutMs = DEFAULT_TIMEOUT_MS
+}) {
   return async (dispatch, getState, services) => {
     const token = selectToken(getState())
     const answer = await exchange(services, {
       url: `${services.apiUrl}${path}`,
       method,
       timeoutMs,
-      body: JSON.stringify(body),
+      body: bytes ?? JSON.stringify(body),
       headers: {
-        'Content-Type': 'application/json',
+        'Content-Type': bytes ? 'application/octet-stream' : 'application/json',
         ...(token && { Authorization: `Bearer ${token}` }),
         ...headers
       }

@@ -17,6 +17,10 @@ export function sendWithRetries(request) {
 
     for (let attempt = 1; ; attempt += 1) {
       const result = await dispatch(sendRequest({ ...request, headers }))
+      const wasDeletedEarlier =
+        request.method === 'DELETE' && attempt > 1 && result.error?.status === 404
+      if (wasDeletedEarlier) return { data: null }
+
       const isFinal = !result.error || !isWorthRetrying(result.error)
       if (isFinal || attempt === MAX_ATTEMPTS) return result
 

@@ -1,14 +1,16 @@
 import { StyleSheet } from 'react-native'
 import { IconButton, useTheme } from 'react-native-paper'
 
-export default function TopBarButton({ icon, label, onPress }) {
+/** An icon with a 48-point target. `label` is for screen readers. */
+export default function RoundButton({ icon, label, isOnHeader, disabled, onPress }) {
   const { colors } = useTheme()
 
   return (
     <IconButton
       icon={icon}
-      iconColor={colors.onHeader}
+      iconColor={isOnHeader ? colors.onHeader : colors.text}
       accessibilityLabel={label}
+      disabled={disabled}
       style={styles.button}
       onPress={() => onPress()}
     />

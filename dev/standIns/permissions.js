@@ -1,0 +1,6 @@
+export function createPermissions({ camera = true } = {}) {
+  return {
+    requestCamera: async () => camera,
+    openSettings: async () => {}
+  }
+}

@@ -1,0 +1,9 @@
+import { Platform } from 'react-native'
+import { openSettings, PERMISSIONS, request, RESULTS } from 'react-native-permissions'
+
+const CAMERA = Platform.select({ android: PERMISSIONS.ANDROID.CAMERA, ios: PERMISSIONS.IOS.CAMERA })
+
+export const permissions = {
+  requestCamera: async () => (await request(CAMERA)) === RESULTS.GRANTED,
+  openSettings: () => openSettings()
+}

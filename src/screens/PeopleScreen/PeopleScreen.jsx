@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next'
+
+import { useMembersQuery } from '../../store/api'
+import { Section } from '../../ui'
+import BeaconGone from '../components/BeaconGone'
+import NotLoaded from '../components/NotLoaded'
+import Page from '../components/Page'
+import PageScroll from '../components/PageScroll'
+import { useBeacon } from '../hooks/useBeacon'
+import { usePolled } from '../hooks/usePolled'
+import MemberRow from './components/MemberRow'
+import OwnerTools from './components/OwnerTools'
+import RoleSection from './components/RoleSection'
+
+export default function PeopleScreen({ route }) {
+  const { t } = useTranslation()
+  const beacon = useBeacon(route.params.beaconId)
+  const query = usePolled(useMembersQuery, route.params.beaconId)
+  const members = query.data
+
+  if (!beacon) return <BeaconGone />
+  return (
+    <Page title={t('people.title')} subtitle={beacon.name}>
+      {members ? <People beacon={beacon} members={members} /> : <NotLoaded query={query} />}
+    </Page>
+  )
+}
+
+function People({ beacon, members }) {
+  const { t } = useTranslation()
+
+  return (
+    <PageScroll isPadded>
+      <RoleSection memberRole="wearer" beacon={beacon} members={members} />
+      <RoleSection memberRole="referent" beacon={beacon} members={members} />
+      {beacon.roles.includes('owner') ? (
+        <OwnerTools beacon={beacon} members={members} />
+      ) : (
+        <Section title={t('roles.owner')}>
+          <MemberRow beacon={beacon} member={members.find(({ role }) => role === 'owner')} />
+        </Section>
+      )}
+    </PageScroll>
+  )
+}
