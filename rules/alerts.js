@@ -1,6 +1,7 @@
 import { Refusal } from './Refusal.js'
 import { isOwnerOrWearer } from './roles.js'
 
+export const ALERT_TYPES = ['manual', 'zone', 'immobility']
 export const CLOSE_REASONS = ['rescued', 'falseAlarm', 'other']
 
 export function isOpen(alert) {
@@ -13,9 +14,14 @@ export function beaconState({ poweredOn, openAlerts }) {
 }
 
 export function mayOpenAlert({ type, openAlerts }) {
-  if (openAlerts.some(alert => alert.type === type)) return false
-  if (type === 'manual') return openAlerts.every(alert => alert.state === 'acknowledged')
-  return true
+  if (type === 'manual') return !alertThatAbsorbsPress(openAlerts)
+  return !openAlerts.some(alert => alert.type === type)
+}
+
+/** The open alert, if any, because of which a press opens no alert of its own. */
+export function alertThatAbsorbsPress(openAlerts) {
+  const manual = openAlerts.find(alert => alert.type === 'manual')
+  return manual ?? openAlerts.find(alert => alert.state === 'active')
 }
 
 export function closeReasonsFor(roles) {

@@ -5,6 +5,12 @@ export function formatPosition(position) {
   return splitPosition(position).map(part => `${part.degrees}° ${part.minutes}′ ${part.hemisphere}`)
 }
 
+/** The same without the signs, which the SMS alphabet lacks: `47 31.284N 003 02.917W`. */
+export function formatPlainPosition(position) {
+  const parts = splitPosition(position)
+  return parts.map(part => `${part.degrees} ${part.minutes}${part.hemisphere}`).join(' ')
+}
+
 function splitPosition({ lat, lon }) {
   return [
     { ...splitAngle(lat, { degreeDigits: 2 }), hemisphere: lat < 0 ? 'S' : 'N' },

@@ -5,6 +5,7 @@ import helmet from 'helmet'
 import { accountRoutes, requireSession, signInRoutes } from './accounts/routes.js'
 import { alertRoutes } from './alerts/routes.js'
 import { beaconRoutes } from './beacons/routes.js'
+import { deliveryRoutes } from './deliveries/routes.js'
 import { answerError, refuseUnknownRoute } from './errors.js'
 import { fixRoutes, ingestRoutes } from './fixes/routes.js'
 import { healthRoutes } from './health/routes.js'
@@ -30,6 +31,7 @@ export function createApp(context) {
   app.use(peopleRoutes(context))
   app.use(fixRoutes(context))
   app.use(alertRoutes(context))
+  app.use(deliveryRoutes(context))
   app.use(rescueRoutes(context))
 
   app.use(refuseUnknownRoute)

@@ -8,6 +8,9 @@ import { openDatabase } from './db/database.js'
 import { openJobQueue } from './db/jobQueue.js'
 import { migrate } from './db/migrate.js'
 import { listenForSignals } from './db/signals.js'
+import { startPushing } from './deliveries/pushToPhones.js'
+import { sendDelivery } from './deliveries/sendDelivery.js'
+import { remindIfUnacknowledged } from './deliveries/tellReferents.js'
 import { createMailGateway } from './gateways/mail.js'
 import { createRescueCentre } from './gateways/rescueCentre.js'
 import { createSmsGateway } from './gateways/sms.js'
@@ -16,6 +19,9 @@ import { sendCaseMessage } from './rescue/outbox.js'
 // Each queue has its own worker, so that a gateway that hangs holds up no other.
 const JOB_HANDLERS = {
   command: sendCommandBySms,
+  email: sendDelivery,
+  sms: sendDelivery,
+  reminder: remindIfUnacknowledged,
   rescue: sendCaseMessage
 }
 
@@ -51,9 +57,11 @@ export async function startServer({ config, log, now = () => new Date() }) {
 
   const httpServer = createApp(context).listen(config.PORT, config.HOST)
   await once(httpServer, 'listening')
+  const pushing = startPushing(jobContext, { httpServer, signals })
 
   /** Finishes the work in hand. */
   async function stop() {
+    pushing.stop()
     await once(httpServer.close(), 'close')
     await jobs.stop()
     context.gateways.mail.close()

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { Router } from 'express'
 
-import { parseProfileChanges, signInInput } from '../../rules/inputs/accounts.js'
+import { parseProfileChanges, pushTokenInput, signInInput } from '../../rules/inputs/accounts.js'
 import { parseInput } from '../../rules/inputs/parseInput.js'
 import { Refusal } from '../../rules/Refusal.js'
 import { newUser } from './records.js'
@@ -45,6 +45,11 @@ export function accountRoutes(records) {
     const { email, ...changes } = parseProfileChanges(request.body)
     if (email) user.pendingEmail = email === user.email ? null : email
     response.json(Object.assign(user, changes))
+  })
+
+  router.put('/me/push-token', (request, response) => {
+    parseInput(pushTokenInput, request.body)
+    response.status(204).end()
   })
 
   return router

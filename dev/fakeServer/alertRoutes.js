@@ -70,6 +70,7 @@ function viewOfAlert({ alert, beacon, user }) {
     beacon: view,
     wearer: view.wearer,
     lastFixes: fixes.slice(-10).filter(fix => isFixVisible(view, fix)),
+    deliveries: [],
     handoff: viewOfHandoff(callersOf({ alert, beacon }))
   }
 }

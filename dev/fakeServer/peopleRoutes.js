@@ -1,10 +1,11 @@
 import { Router } from 'express'
 
+import { changePrefs, checkHasChannels } from '../../rules/channels.js'
 import { parseInput } from '../../rules/inputs/parseInput.js'
-import { inviteInput } from '../../rules/inputs/people.js'
+import { channelPrefsInput, inviteInput } from '../../rules/inputs/people.js'
 import { Refusal } from '../../rules/Refusal.js'
 import { checkHasFreeSlot, checkIsOwner, slotHolders } from '../../rules/roles.js'
-import { addMember, findBeacon, holderOf, rolesOf } from './records.js'
+import { addMember, findBeacon, holderOf, referentsOf, rolesOf } from './records.js'
 
 export function peopleRoutes(records, now) {
   const router = Router()
@@ -37,6 +38,22 @@ export function peopleRoutes(records, now) {
     response.json(
       members.filter(({ userId, status }) => userId === request.user.id && status === 'invited')
     )
+  })
+
+  function findReferent(request) {
+    const beacon = findBeacon(records, request)
+    checkHasChannels(rolesOf(beacon, request.user))
+    return referentsOf(beacon).find(({ user }) => user === request.user)
+  }
+
+  router.get('/beacons/:beaconId/channel-prefs', (request, response) => {
+    response.json(findReferent(request).prefs)
+  })
+
+  router.put('/beacons/:beaconId/channel-prefs', (request, response) => {
+    const referent = findReferent(request)
+    referent.prefs = changePrefs(referent.prefs, parseInput(channelPrefsInput, request.body))
+    response.json(referent.prefs)
   })
 
   return router

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import { isOpen, mayOpenAlert } from '../../rules/alerts.js'
+import { countAlertedReferents, withDefaultPrefs } from '../../rules/channels.js'
 import { byFixTime } from '../../rules/fixes.js'
 import { Refusal } from '../../rules/Refusal.js'
 import { judgeReport } from '../../rules/reports.js'
@@ -47,7 +48,14 @@ export function newBeacon({ serial, name, settings, subscriptionEndsAt = '2028-0
 }
 
 export function addMember(beacon, { user, role, status = 'active', now }) {
-  const member = { id: randomUUID(), user, role, status, invitedAt: now }
+  const member = {
+    id: randomUUID(),
+    user,
+    role,
+    status,
+    invitedAt: now,
+    prefs: withDefaultPrefs([])
+  }
   beacon.members.push(member)
   return member
 }
@@ -55,6 +63,10 @@ export function addMember(beacon, { user, role, status = 'active', now }) {
 export function holderOf(beacon, role) {
   const member = beacon.members.find(each => each.role === role && each.status === 'active')
   return member?.user ?? null
+}
+
+export function referentsOf(beacon) {
+  return beacon.members.filter(({ role, status }) => role === 'referent' && status === 'active')
 }
 
 export function rolesOf(beacon, user) {
@@ -76,6 +88,12 @@ export function viewOfBeacon(beacon, user) {
   const { id, serial, name, subscriptionEndsAt, settings } = beacon
   const { poweredOn, batteryPct, reportedIntervalMin, appliedVersion } = beacon.status
   const syncState = appliedVersion === settings.version ? 'applied' : 'pending'
+  const works = { email: true, sms: true, push: false }
+  const referents = referentsOf(beacon).map(({ user, prefs }) => ({
+    userId: user.id,
+    prefs,
+    works
+  }))
   return beaconAsSeen({
     id,
     serial,
@@ -87,6 +105,7 @@ export function viewOfBeacon(beacon, user) {
     firmware: '1.4.2',
     ownerId: holderOf(beacon, 'owner').id,
     wearer: holderOf(beacon, 'wearer'),
+    alertedReferentCount: countAlertedReferents(referents, holderOf(beacon, 'wearer')),
     roles: rolesOf(beacon, user),
     settings: { ...settings, beaconId: id, syncState },
     openAlerts: beacon.alerts.filter(isOpen),

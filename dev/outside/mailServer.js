@@ -1,4 +1,5 @@
 import { once } from 'node:events'
+import { callbackify } from 'node:util'
 
 import { simpleParser } from 'mailparser'
 import { SMTPServer } from 'smtp-server'
@@ -6,7 +7,6 @@ import { SMTPServer } from 'smtp-server'
 import { GatewayStandIn } from './GatewayStandIn.js'
 
 const SMTP_ERROR_BY_OUTCOME = {
-  ok: null,
   fail: Object.assign(new Error('Try again later'), { responseCode: 451 }),
   refuse: Object.assign(new Error('No such mailbox'), { responseCode: 550 })
 }
@@ -14,16 +14,18 @@ const SMTP_ERROR_BY_OUTCOME = {
 export async function startMailServer() {
   const mailbox = new GatewayStandIn()
 
+  async function receive(stream, { envelope }) {
+    const { subject, text, html } = await simpleParser(stream, { skipTextToHtml: true })
+    const to = envelope.rcptTo.map(({ address }) => address).join()
+    const outcome = await mailbox.offer({ to, subject, text, html })
+    if (outcome !== 'ok') throw SMTP_ERROR_BY_OUTCOME[outcome]
+  }
+
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
-    async onData(stream, { envelope }, answer) {
-      const { subject, text, html } = await simpleParser(stream, { skipTextToHtml: true })
-      const to = envelope.rcptTo.map(({ address }) => address).join()
-      const outcome = await mailbox.offer({ to, subject, text, html })
-      answer(SMTP_ERROR_BY_OUTCOME[outcome])
-    }
+    onData: callbackify(receive)
   })
 
   // A sender that is killed resets its connections, which is no fault of the mail server.

@@ -17,6 +17,11 @@ export const emailCodeInput = z.object({
   code: z.string().transform(text => text.replace(/[\s-]/g, ''))
 })
 
+export const pushTokenInput = z.object({
+  token: lineOfText(200),
+  platform: z.enum(['android', 'ios'])
+})
+
 const profileInput = z
   .object({
     displayName: name,

@@ -90,6 +90,23 @@ export function selectSession(db, tokenHash) {
   return db.row('SELECT id, user_id AS "userId" FROM sessions WHERE token_hash = $1', [tokenHash])
 }
 
+export function selectLiveSessions(db, sessionIds) {
+  return db.rows('SELECT id FROM sessions WHERE id = ANY ($1)', [sessionIds])
+}
+
+export function upsertPushToken(db, { sessionId, token, platform }) {
+  return db.rows(
+    `INSERT INTO push_tokens (session_id, token, platform)
+     VALUES ($1, $2, $3)
+     ON CONFLICT (session_id) DO UPDATE SET token = $2, platform = $3`,
+    [sessionId, token, platform]
+  )
+}
+
+export function deletePushToken(db, sessionId) {
+  return db.rows('DELETE FROM push_tokens WHERE session_id = $1', [sessionId])
+}
+
 export function deleteSession(db, sessionId) {
   return db.rows('DELETE FROM sessions WHERE id = $1', [sessionId])
 }

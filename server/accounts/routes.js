@@ -1,6 +1,11 @@
 import express, { Router } from 'express'
 
-import { emailCodeInput, parseProfileChanges, signInInput } from '../../rules/inputs/accounts.js'
+import {
+  emailCodeInput,
+  parseProfileChanges,
+  pushTokenInput,
+  signInInput
+} from '../../rules/inputs/accounts.js'
 import { parseInput } from '../../rules/inputs/parseInput.js'
 import { Refusal } from '../../rules/Refusal.js'
 import { parseId } from '../ids.js'
@@ -8,7 +13,7 @@ import { deleteAccount } from './deleteAccount.js'
 import { confirmEmailChange } from './emailChange.js'
 import { readPhoto, removePhoto, savePhoto } from './photos.js'
 import { readProfile, saveProfile } from './profile.js'
-import { closeSession, findSession } from './sessions.js'
+import { closeSession, findSession, removePushToken, savePushToken } from './sessions.js'
 import { signIn } from './signIn.js'
 
 export function signInRoutes(context) {
@@ -57,6 +62,16 @@ export function accountRoutes(context) {
     const { code } = parseInput(emailCodeInput, request.body)
     await confirmEmailChange(context, request.session.userId, code)
     response.json(await readProfile(context, request.session.userId))
+  })
+
+  router.put('/me/push-token', async (request, response) => {
+    await savePushToken(context, request.session, parseInput(pushTokenInput, request.body))
+    response.status(204).end()
+  })
+
+  router.delete('/me/push-token', async (request, response) => {
+    await removePushToken(context, request.session)
+    response.status(204).end()
   })
 
   const photoBody = express.raw({ type: () => true, limit: '10mb' })

@@ -1,6 +1,13 @@
 import { hash, randomBytes } from 'node:crypto'
 
-import { deleteSession, insertSession, selectSession } from './queries.js'
+import { sendSignal } from '../db/signals.js'
+import {
+  deletePushToken,
+  deleteSession,
+  insertSession,
+  selectSession,
+  upsertPushToken
+} from './queries.js'
 
 const TOKEN_BYTES = 32
 
@@ -17,6 +24,16 @@ export function findSession({ db }, token) {
 
 export async function closeSession({ db }, session) {
   await deleteSession(db, session.id)
+  await sendSignal(db, 'signOut', session.userId)
+}
+
+/** Records that this phone shows notifications. Its socket gets pushes with or without this. */
+export async function savePushToken({ db }, session, pushToken) {
+  await upsertPushToken(db, { sessionId: session.id, ...pushToken })
+}
+
+export async function removePushToken({ db }, session) {
+  await deletePushToken(db, session.id)
 }
 
 function hashToken(token) {

@@ -1,4 +1,5 @@
 import { checkMayClose } from '../../rules/alerts.js'
+import { tellOfClosing } from '../deliveries/tellReferents.js'
 import { cancelCase } from '../rescue/cases.js'
 import { changeAlert } from './changeAlert.js'
 import { markClosed } from './queries.js'
@@ -9,6 +10,7 @@ export function closeAlert(context, caller, reason) {
     const closed = await markClosed(tx.db, { ...caller, reason, now: tx.now() })
     if (!closed) return
 
+    await tellOfClosing(tx, closed)
     const wasLastOpen = beacon.openAlerts.length === 1
     if (wasLastOpen) await cancelCase(tx, closed)
   })

@@ -18,13 +18,25 @@ export async function claimAlarm(db, { beaconId, number }) {
   return claimed !== null
 }
 
-export function insertAlert(db, { beaconId, type, startedAt, startFixAt }) {
+export function insertAlert(db, { beaconId, type, startedAt, startFixAt, awaitsFix = false }) {
   return db.row(
-    `INSERT INTO alerts (beacon_id, type, started_at, start_fix_id)
-     VALUES ($1, $2, $3, (SELECT id FROM fixes WHERE beacon_id = $1 AND fix_at = $4))
+    `INSERT INTO alerts (beacon_id, type, started_at, start_fix_id, awaits_fix)
+     VALUES ($1, $2, $3, (SELECT id FROM fixes WHERE beacon_id = $1 AND fix_at = $4), $5)
      RETURNING ${ALERT_COLUMNS}`,
-    [beaconId, type, startedAt, startFixAt]
+    [beaconId, type, startedAt, startFixAt, awaitsFix]
   )
+}
+
+/** Returns false when the alert was not waiting for a fix. */
+export async function stopAwaitingFix(db, alertId) {
+  const alert = await db.row(
+    `UPDATE alerts
+     SET awaits_fix = false
+     WHERE id = $1 AND awaits_fix
+     RETURNING id`,
+    [alertId]
+  )
+  return alert !== null
 }
 
 export function selectOpenAlerts(db, beaconIds) {

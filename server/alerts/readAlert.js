@@ -1,6 +1,7 @@
 import { Refusal } from '../../rules/Refusal.js'
 import { isFixVisible } from '../../rules/visibility.js'
 import { readBeacon } from '../beacons/readBeacons.js'
+import { selectDeliveries } from '../deliveries/queries.js'
 import { selectRecentFixes } from '../fixes/queries.js'
 import { readHandoff } from '../rescue/readHandoff.js'
 import { selectAlertOfMember } from './queries.js'
@@ -24,6 +25,7 @@ export async function readAlert(context, caller) {
     beacon,
     wearer: beacon.wearer,
     lastFixes: recentFixes.filter(fix => isFixVisible(beacon, fix)),
+    deliveries: await selectDeliveries(context.db, alert.id),
     handoff: await readHandoff(context, alert)
   }
 }

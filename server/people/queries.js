@@ -62,3 +62,12 @@ export function updateInvitation(db, { membershipId, status }) {
 export function deleteMembership(db, membershipId) {
   return db.rows('DELETE FROM memberships WHERE id = $1', [membershipId])
 }
+
+export function selectActiveUsers(db, beaconId) {
+  return db.rows(
+    `SELECT DISTINCT user_id AS "userId"
+     FROM memberships
+     WHERE beacon_id = $1 AND status = 'active'`,
+    [beaconId]
+  )
+}

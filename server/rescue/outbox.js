@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
+import { selectOpenAlerts } from '../alerts/queries.js'
+import { signalAlert } from '../alerts/signalAlert.js'
 import { lockBeacon } from '../beacons/queries.js'
 import { inTransaction } from '../db/database.js'
 import { selectRecentFixes } from '../fixes/queries.js'
@@ -49,6 +51,8 @@ export async function sendCaseMessage(context, { beaconId, messageId }) {
     const isFirstAcceptance = await markMessageAccepted(tx.db, { messageId, now: tx.now() })
     const next = await selectOldestUnaccepted(tx.db, beaconId)
     if (isFirstAcceptance && next) await queueJob(tx, { beaconId, messageId: next.id })
+
+    for (const alert of await selectOpenAlerts(tx.db, [beaconId])) await signalAlert(tx, alert)
   })
 }
 

@@ -1,0 +1,49 @@
+import {
+  DEFAULT_SEA_RESCUE_NUMBER,
+  EUROPEAN_EMERGENCY_NUMBER
+} from '../../../rules/emergencyNumbers.js'
+import { isStale } from '../../../rules/staleness.js'
+import { translatorFor } from '../../texts/translate.js'
+
+/** The sentences that SMS, mail and push are made of, in the referent's language and time zone. */
+export function sentencesOf(message, now) {
+  const { occasion, type, fixAt, intervalMin, timeZone } = message
+  const t = translatorFor(message.language)
+
+  // A bare time of day would pass for today's, so any other day comes with its date.
+  function moment(time) {
+    const { date, clockTime } = readClock(time, timeZone)
+    return date === readClock(now, timeZone).date ? clockTime : t('onDate', { clockTime, date })
+  }
+
+  function headline(name = message.name) {
+    const time = moment(
+      ['closed', 'press'].includes(occasion) ? message.queuedAt : message.startedAt
+    )
+    const reason = message.closeReason && t(`closeReasons.${message.closeReason}`)
+    return t(`headlines.${occasion}`, { name, time, reason, alert: t(`alerts.${type}`) })
+  }
+
+  function position(formatCoordinates) {
+    if (!fixAt) return t('position.unknown')
+    const key = isStale({ fixAt, intervalMin, now }) ? 'position.stale' : 'position.fresh'
+    return t(key, { time: moment(fixAt), coordinates: formatCoordinates(message) })
+  }
+
+  function stillOpen() {
+    if (message.openTypes.length === 0) return t('allClosed')
+    return t('stillOpen', { types: message.openTypes.map(each => t(`types.${each}`)).join(', ') })
+  }
+
+  function call() {
+    return t('call', { seaRescue: DEFAULT_SEA_RESCUE_NUMBER, european: EUROPEAN_EMERGENCY_NUMBER })
+  }
+
+  return { t, headline, position, stillOpen, call }
+}
+
+// Both languages write 06/01 and 14:26.
+function readClock(time, timeZone) {
+  const [fullDate, fullTime] = time.toLocaleString('en-GB', { timeZone }).split(', ')
+  return { date: fullDate.slice(0, '06/01'.length), clockTime: fullTime.slice(0, '14:26'.length) }
+}

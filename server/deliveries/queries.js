@@ -1,0 +1,144 @@
+/** The active referents, with their saved preferences and which channels can reach them. */
+export function selectReferents(db, beaconIds) {
+  return db.rows(
+    `SELECT memberships.id AS "membershipId", beacon_id AS "beaconId", user_id AS "userId",
+            (SELECT coalesce(json_agg(pref), '[]')
+             FROM (SELECT alert_type AS "alertType", email, sms, push
+                   FROM channel_prefs
+                   WHERE membership_id = memberships.id) AS pref) AS "savedPrefs",
+            email IS NOT NULL AS "hasEmail",
+            phone_e164 IS NOT NULL AS "hasNumber",
+            EXISTS (SELECT
+                    FROM push_tokens
+                    JOIN sessions ON sessions.id = session_id
+                    WHERE sessions.user_id = users.id AND platform = 'android') AS "hasAndroidPush"
+     FROM memberships
+     JOIN users ON users.id = user_id
+     WHERE beacon_id = ANY ($1) AND role = 'referent' AND status = 'active'
+     ORDER BY slot`,
+    [beaconIds]
+  )
+}
+
+export function upsertChannelPref(db, membershipId, { alertType, email, sms, push }) {
+  return db.rows(
+    `INSERT INTO channel_prefs (membership_id, alert_type, email, sms, push)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (membership_id, alert_type) DO UPDATE SET email = $3, sms = $4, push = $5`,
+    [membershipId, alertType, email, sms, push]
+  )
+}
+
+export function insertDeliveries(db, { alertId, occasion, recipients, now }) {
+  return db.rows(
+    `INSERT INTO deliveries (alert_id, occasion, queued_at, membership_id, channel)
+     SELECT $1, $2, $3, "membershipId", channel
+     FROM json_to_recordset($4) AS recipient ("membershipId" uuid, channel text)
+     RETURNING id, channel`,
+    [alertId, occasion, now, JSON.stringify(recipients)]
+  )
+}
+
+/** A failed message, or a push that no phone confirmed, has told its referent nothing. */
+export function selectRecentlyTold(db, { alertId, since }) {
+  return db.rows(
+    `SELECT DISTINCT membership_id AS "membershipId"
+     FROM deliveries
+     WHERE alert_id = $1 AND queued_at > $2 AND status <> 'failed'
+       AND (channel <> 'push' OR status = 'delivered' OR occasion = 'press')`,
+    [alertId, since]
+  )
+}
+
+// What a message says, as of now.
+const MESSAGE_COLUMNS = `
+  deliveries.id AS "deliveryId", channel, occasion, queued_at AS "queuedAt",
+  referent.email, referent.phone_e164 AS "phoneE164", referent.language,
+  referent.time_zone AS "timeZone",
+  alerts.id AS "alertId", type, started_at AS "startedAt", close_reason AS "closeReason",
+  beacons.id AS "beaconId", reported_interval_min AS "intervalMin",
+  coalesce(wearer.display_name, beacons.name) AS name, wearer.gear_note AS "gearNote",
+  fix_at AS "fixAt", lat, lon,
+  ARRAY(SELECT type::text
+        FROM alerts
+        WHERE beacon_id = beacons.id AND state <> 'closed'
+        ORDER BY started_at) AS "openTypes"`
+
+const MESSAGE_TABLES = `
+  deliveries
+  JOIN memberships ON memberships.id = membership_id
+  JOIN users AS referent ON referent.id = memberships.user_id
+  JOIN alerts ON alerts.id = alert_id
+  JOIN beacons ON beacons.id = alerts.beacon_id
+  LEFT JOIN fixes ON fixes.beacon_id = beacons.id AND fix_at = last_fix_at
+  LEFT JOIN memberships AS wearing
+    ON wearing.beacon_id = beacons.id AND wearing.role = 'wearer' AND wearing.status = 'active'
+  LEFT JOIN users AS wearer ON wearer.id = wearing.user_id`
+
+export function selectUnsentMessage(db, deliveryId) {
+  return db.row(
+    `SELECT ${MESSAGE_COLUMNS}
+     FROM ${MESSAGE_TABLES}
+     WHERE deliveries.id = $1 AND deliveries.status = 'sending'`,
+    [deliveryId]
+  )
+}
+
+/** For each session, the pushes about open alerts and the recent closing notices that it has not confirmed. */
+export function selectUnconfirmedPushes(db, { sessionIds, closedSince }) {
+  return db.rows(
+    `SELECT sessions.id AS "sessionId", ${MESSAGE_COLUMNS}
+     FROM ${MESSAGE_TABLES}
+     JOIN sessions ON sessions.user_id = referent.id
+     WHERE sessions.id = ANY ($1) AND channel = 'push'
+       AND (alerts.state <> 'closed' OR (occasion = 'closed' AND queued_at > $2))
+       AND NOT EXISTS (SELECT
+                       FROM push_confirmations
+                       WHERE delivery_id = deliveries.id AND session_id = sessions.id)
+     ORDER BY deliveries.number`,
+    [sessionIds, closedSince]
+  )
+}
+
+export function updateStatus(db, { deliveryId, status }) {
+  return db.rows('UPDATE deliveries SET status = $2 WHERE id = $1', [deliveryId, status])
+}
+
+/** Does nothing for a delivery that is not a push to this session's user. */
+export function confirmPush(db, { deliveryId, session }) {
+  return db.rows(
+    `WITH delivery AS (
+       UPDATE deliveries
+       SET status = 'delivered'
+       WHERE id = $1 AND channel = 'push'
+         AND membership_id IN (SELECT id FROM memberships WHERE user_id = $2)
+       RETURNING id
+     )
+     INSERT INTO push_confirmations (delivery_id, session_id)
+     SELECT id, $3 FROM delivery
+     ON CONFLICT DO NOTHING`,
+    [deliveryId, session.userId, session.id]
+  )
+}
+
+export function dropUnsent(db, alertId) {
+  return db.rows(
+    `UPDATE deliveries
+     SET status = 'dropped'
+     WHERE alert_id = $1 AND status = 'sending'`,
+    [alertId]
+  )
+}
+
+export function selectDeliveries(db, alertId) {
+  return db.rows(
+    `SELECT deliveries.id, user_id AS "userId", display_name AS "displayName", channel, occasion,
+            deliveries.status, queued_at AS "queuedAt"
+     FROM deliveries
+     JOIN memberships ON memberships.id = membership_id
+     JOIN users ON users.id = user_id
+     WHERE alert_id = $1
+     ORDER BY number`,
+    [alertId]
+  )
+}

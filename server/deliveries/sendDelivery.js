@@ -1,0 +1,35 @@
+import { HOUR_MS } from '../../rules/time.js'
+import { writeMail } from './messages/mail.js'
+import { writeSms } from './messages/sms.js'
+import { selectUnsentMessage, updateStatus } from './queries.js'
+
+/** Other messages are tried for as long as their alert is open. This one comes after. */
+export const CLOSING_NOTICE_LIFE_MS = HOUR_MS
+
+/** Sends an SMS or an e-mail. It is written anew at each attempt, so a retry has the newest position. */
+export async function sendDelivery(context, { deliveryId }) {
+  const message = await selectUnsentMessage(context.db, deliveryId)
+  if (!message) return
+
+  const status = await attempt(context, message)
+  await updateStatus(context.db, { deliveryId, status })
+}
+
+async function attempt(context, message) {
+  const { gateways, log } = context
+  const now = context.now()
+  const isSms = message.channel === 'sms'
+  const to = isSms ? message.phoneE164 : message.email
+  const isTooLate = message.occasion === 'closed' && now - message.queuedAt > CLOSING_NOTICE_LIFE_MS
+  if (!to || isTooLate) return 'failed'
+
+  try {
+    if (isSms) await gateways.sms.send({ to, text: writeSms(message, now) })
+    else await gateways.mail.send({ to, ...writeMail(message, now) })
+    return 'sent'
+  } catch (error) {
+    if (!error.isPermanent) throw error
+    log.error({ deliveryId: message.deliveryId, err: error }, 'Message refused for good')
+    return 'failed'
+  }
+}
