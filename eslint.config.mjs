@@ -34,6 +34,7 @@ const DEVICE_LIBRARIES = [
   'react-native-localize',
   'react-native-maps',
   'react-native-image-picker',
+  'react-native-notify-kit',
   'react-native-permissions',
   'react-native-vision-camera-barcode-scanner',
   '@invertase/react-native-apple-authentication',

@@ -5,6 +5,7 @@ import App from './src/App'
 import { createPhoneServices } from './src/platform'
 
 const services = createPhoneServices()
+services.backgroundWatch.registerTasks()
 
 function Vigie() {
   return <App services={services} />

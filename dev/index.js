@@ -17,6 +17,8 @@ const services = {
   dialer: createDialer(number => Alert.alert(`A release build would dial ${number}`))
 }
 
+services.backgroundWatch.registerTasks()
+
 function DebugVigie() {
   return (
     <>

@@ -1,6 +1,6 @@
 import path from 'node:path'
 
-import { createServer } from 'vite'
+import { createLogger, createServer } from 'vite'
 
 // `.web.js` is for the libraries' own browser files. Vigie has none.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.jsx', '.json']
@@ -16,7 +16,7 @@ export async function startPreview({ port, backends }) {
     configFile: false,
     root: path.join(import.meta.dirname, 'preview'),
     cacheDir: path.join(import.meta.dirname, '../node_modules/.vite'),
-    logLevel: 'error',
+    customLogger: createQuietLogger(),
     define: { __DEV__: true, global: 'globalThis' },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
     optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS } } },
@@ -25,4 +25,15 @@ export async function startPreview({ port, backends }) {
   await vite.listen()
 
   return { url: vite.resolvedUrls.local[0], stop: () => vite.close() }
+}
+
+// Closing a tab resets its push socket, which Vite would report with a stack trace.
+function createQuietLogger() {
+  const logger = createLogger('error')
+  return {
+    ...logger,
+    error(message, options) {
+      if (!message.includes('ws proxy')) logger.error(message, options)
+    }
+  }
 }

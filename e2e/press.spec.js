@@ -3,14 +3,16 @@ import { it } from 'node:test'
 
 import { press, read, startJourney } from './preview.js'
 
-it('takes a press on the bracelet to the dialer of a referent', async test => {
+it('acceptance check 6: takes a press through the real socket to the dialer of a referent', async test => {
   const journey = await startJourney()
   test.after(journey.stop)
   const { phone, panel } = await journey.signInAs('Claire Martin')
   await read(phone, 'Kite bracelet')
 
   await press(panel, 'Press the bracelet')
-  await panel.reload()
+  assert.match(await phone.getByRole('alert').innerText(), /^Léa Martin: manual alert at/)
+
+  await press(phone, 'Not now')
   await press(phone, /Kite bracelet.*Manual alert/)
   assert.match(await read(phone, '′ N'), /^47° \d\d\.\d{3}′ N\n003° \d\d\.\d{3}′ W$/)
 

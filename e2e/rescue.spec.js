@@ -9,7 +9,8 @@ it('gets the alert file to the centre after a call made offline and a restart', 
   const { rescueCentre } = journey.outside
   await journey.fleet[0].beacon.press()
   const { phone, panel } = await journey.signInAs('Claire Martin')
-  await press(phone, /Kite bracelet.*Manual alert/)
+  await press(phone, 'Open the alert')
+  await read(phone, 'Sent to 3 referents')
 
   await panel.getByLabel('Phone network').selectOption('offline')
   await read(phone, 'Offline')
@@ -23,5 +24,6 @@ it('gets the alert file to the centre after a call made offline and a restart', 
 
   await panel.getByLabel('Phone network').selectOption('online')
   await read(panel, 'Rescue centre received: Alert')
+  await read(phone, 'The rescue centre has the alert file')
   assert.equal(rescueCentre.received[0].info.contact, 'Claire Martin, +33639980101')
 })

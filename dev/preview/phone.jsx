@@ -4,14 +4,16 @@ import { DEFAULT_SEA_RESCUE_NUMBER } from '../../rules/emergencyNumbers'
 import App from '../../src/App'
 import { appState } from '../../src/platform/appState'
 import { clock } from '../../src/platform/clock'
+import { createPushService } from '../../src/platform/push/pushService'
 import { BOXED_BEACON } from '../samples/beacons'
+import { createBackgroundWatch } from '../standIns/backgroundWatch'
 import ChartMap from '../standIns/ChartMap'
 import Chooser from '../standIns/Chooser'
 import { createConnection } from '../standIns/connection'
 import { createDialer } from '../standIns/dialer'
 import { createKeychain } from '../standIns/keychain'
+import { createNotifier } from '../standIns/notifier'
 import { createPermissions } from '../standIns/permissions'
-import { createFakePush } from '../standIns/push'
 import { createScanner } from '../standIns/scanner'
 import { createStorage } from '../standIns/storage'
 import { createTestLogins } from '../standIns/testLogins'
@@ -24,6 +26,7 @@ function showInPanel(title, text) {
 
 const apiUrl = `${location.origin}/api`
 const connection = createConnection()
+const notifier = createNotifier({ onShow: ({ title }) => showInPanel('Notification', title) })
 
 const followNetworkSwitch = () => connection.setOnline(sessionStorage.network !== 'offline')
 window.addEventListener('storage', followNetworkSwitch)
@@ -32,9 +35,11 @@ followNetworkSwitch()
 // With sessionStorage, each tab is a phone of its own.
 const services = {
   apiUrl,
+  platform: 'android',
   seaRescueNumber: DEFAULT_SEA_RESCUE_NUMBER,
   supportContact: 'support@example.org',
   appState,
+  backgroundWatch: createBackgroundWatch(),
   clock,
   connection,
   dialer: createDialer(number => showInPanel(`Dialled ${number}`)),
@@ -44,9 +49,10 @@ const services = {
     country: 'FR',
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone
   },
+  notifier,
   permissions: createPermissions(),
   photoPicker,
-  push: createFakePush(),
+  push: createPushService({ apiUrl, appState, clock, connection, notifier }),
   sharing: { shareText: async text => showInPanel('Shared', text) },
   signInProviders: createTestLogins('/identity'),
   storage: createStorage(sessionStorage),

@@ -3,6 +3,7 @@ import { createListeners } from '../../src/tools/listeners'
 /** A real connection with a switch. */
 export function createConnection() {
   const listeners = createListeners()
+  const sockets = []
   let isOnline = true
   let openRequests = 0
 
@@ -18,11 +19,18 @@ export function createConnection() {
         openRequests -= 1
       }
     },
+    openSocket(url) {
+      const socket = new WebSocket(url)
+      if (isOnline) sockets.push(socket)
+      else socket.close()
+      return socket
+    },
     onChange: listeners.add,
 
     isQuiet: () => openRequests === 0,
     setOnline(value) {
       isOnline = value
+      if (!isOnline) sockets.splice(0).forEach(socket => socket.close())
       listeners.tell(value)
     },
     /** NetInfo can be wrong: requests still get through. */

@@ -1,6 +1,7 @@
 export function createPermissions({ camera = true } = {}) {
   return {
     requestCamera: async () => camera,
+    requestNotifications: async () => {},
     openSettings: async () => {}
   }
 }

@@ -7,6 +7,7 @@ export function createFakePush() {
 
   return {
     register: async () => 'fake-push-token',
+    unregister: () => {},
     onMessage: messages.add,
     onOpen: taps.add,
 

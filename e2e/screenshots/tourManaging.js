@@ -1,9 +1,16 @@
-export async function tourManaging({ signInAs, press, type, shoot }) {
+export async function tourManaging({ t, signInAs, press, type, shoot }) {
   await signInAs('Claire Martin')
   await press('Dinghy')
   await press('beacon.tiles.People')
   await shoot('people', 'people.referent.invite')
 
+  await press('channels.title')
+  for (const channel of ['email', 'sms', 'push']) {
+    await press(`${t('alertTypes.zone')}, ${t(`channels.names.${channel}`)}`, 'switch')
+  }
+  await shoot('channels', 'channels.silent.zone')
+
+  await press('common.back')
   await press('people.transfer.action')
   await shoot('people-transferring', 'people.transfer.textStaying')
 

@@ -1,13 +1,19 @@
 export async function tourRescue({ signInAs, press, shoot, setNetwork }, { fleet }) {
   const [kite] = fleet
-  await kite.beacon.press()
-
   await signInAs('Claire Martin')
+  await kite.beacon.press()
+  await shoot('alert-incoming', 'incoming.open')
+
+  await press('incoming.dismiss')
   await shoot('home', 'alertTypes.manual')
 
   await press('Kite bracelet')
   await shoot('alert', 'alert.notAcknowledged')
 
+  await press('alert.notAcknowledged')
+  await shoot('deliveries', 'deliveries.status.delivered')
+
+  await press('common.back')
   await press('alert.acknowledge')
   await press('common.more')
   await shoot('alert-menu', 'alert.acknowledgedBy')

@@ -9,6 +9,16 @@ export function createConnection(apiUrl) {
 
   return {
     fetch: (url, options) => fetch(url, options),
-    onChange: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false))
+    openSocket: url => new WebSocket(url),
+
+    // NetInfo also reports each change of signal strength, which is no change of network.
+    onChange(listener) {
+      let lastNetwork
+      return NetInfo.addEventListener(({ type, isConnected }) => {
+        const network = isConnected === false ? 'none' : type
+        if (network !== lastNetwork) listener(network !== 'none')
+        lastNetwork = network
+      })
+    }
   }
 }

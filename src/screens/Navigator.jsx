@@ -12,8 +12,11 @@ import { selectProfile } from '../store/cache'
 import AddBeaconScreen from './AddBeaconScreen/AddBeaconScreen'
 import AlertScreen from './AlertScreen/AlertScreen'
 import BeaconScreen from './BeaconScreen/BeaconScreen'
+import ChannelsScreen from './ChannelsScreen/ChannelsScreen'
+import DeliveriesScreen from './DeliveriesScreen/DeliveriesScreen'
 import HomeScreen from './HomeScreen/HomeScreen'
 import { usePush } from './hooks/usePush'
+import IncomingAlert from './IncomingAlert/IncomingAlert'
 import InvitationsScreen from './InvitationsScreen/InvitationsScreen'
 import PeopleScreen from './PeopleScreen/PeopleScreen'
 import ProfileScreen from './ProfileScreen/ProfileScreen'
@@ -44,11 +47,14 @@ function SignedInStack() {
         <Stack.Screen name="Home" component={mustRegister ? RegisterScreen : HomeScreen} />
         <Stack.Screen name="Beacon" component={BeaconScreen} />
         <Stack.Screen name="Alert" component={AlertScreen} />
+        <Stack.Screen name="Deliveries" component={DeliveriesScreen} />
         <Stack.Screen name="People" component={PeopleScreen} />
+        <Stack.Screen name="Channels" component={ChannelsScreen} />
         <Stack.Screen name="AddBeacon" component={AddBeaconScreen} />
         <Stack.Screen name="Invitations" component={InvitationsScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
       </Stack.Navigator>
+      <IncomingAlert navigation={navigation} />
     </NavigationContainer>
   )
 }

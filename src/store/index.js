@@ -5,6 +5,7 @@ import { api } from './api'
 import { authReducer } from './auth'
 import { storedCacheReducer } from './cache'
 import { connectionReducer } from './connection'
+import { pushReducer } from './push'
 import { rescueReducer } from './rescue'
 import { createSessionEffects } from './sessionEffects'
 import { storedTimeReducer } from './time'
@@ -16,6 +17,7 @@ export function createStore(services) {
       auth: authReducer,
       cache: storedCacheReducer(services.storage),
       connection: connectionReducer,
+      push: pushReducer,
       rescue: rescueReducer,
       time: storedTimeReducer(services.storage)
     },

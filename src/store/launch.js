@@ -9,7 +9,7 @@ const TICK_MS = 5 * SECOND_MS
 
 /** Connects the store to the device. Returns the function that disconnects it. */
 export function launch() {
-  return (dispatch, getState, { appState, clock, connection }) => {
+  return (dispatch, getState, { appState, clock, connection, push }) => {
     function handleAppState(isInForeground) {
       // Timers stop in the background, so ages must catch up before anything is drawn.
       dispatch(tick())
@@ -29,7 +29,8 @@ export function launch() {
     const subscriptions = [
       clock.every(TICK_MS, () => dispatch(tick())),
       appState.onChange(handleAppState),
-      connection.onChange(handleNetwork)
+      connection.onChange(handleNetwork),
+      push.onMessage(() => dispatch(refreshAll()))
     ]
 
     return () => {

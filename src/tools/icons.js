@@ -1,3 +1,9 @@
+export const CHANNEL_ICONS = {
+  email: 'email-outline',
+  sms: 'message-text-outline',
+  push: 'bell-outline'
+}
+
 export const TRANSPORT_ICONS = { data: 'signal', sms: 'message-text-outline' }
 
 export function batteryIcon(batteryPct) {

@@ -8,6 +8,7 @@ import Page from '../components/Page'
 import PageScroll from '../components/PageScroll'
 import { useBeacon } from '../hooks/useBeacon'
 import { usePolled } from '../hooks/usePolled'
+import ChannelsSection from './components/ChannelsSection'
 import MemberRow from './components/MemberRow'
 import OwnerTools from './components/OwnerTools'
 import RoleSection from './components/RoleSection'
@@ -33,6 +34,7 @@ function People({ beacon, members }) {
     <PageScroll isPadded>
       <RoleSection memberRole="wearer" beacon={beacon} members={members} />
       <RoleSection memberRole="referent" beacon={beacon} members={members} />
+      {beacon.roles.includes('referent') && <ChannelsSection beaconId={beacon.id} />}
       {beacon.roles.includes('owner') ? (
         <OwnerTools beacon={beacon} members={members} />
       ) : (

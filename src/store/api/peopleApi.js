@@ -15,6 +15,14 @@ const peopleApi = api.injectEndpoints({
       path: `/beacons/${beaconId}/members/${id}`
     })),
 
+    channelPrefs: read(build, beaconId => `/beacons/${beaconId}/channel-prefs`),
+
+    saveChannelPrefs: write(build, ({ beaconId, changes }) => ({
+      method: 'PUT',
+      path: `/beacons/${beaconId}/channel-prefs`,
+      body: changes
+    })),
+
     invitations: read(build, () => '/invites'),
 
     answerInvitation: write(build, ({ id, answer }) => ({
@@ -28,6 +36,8 @@ export const {
   useMembersQuery,
   useInviteMutation,
   useRemoveMemberMutation,
+  useChannelPrefsQuery,
+  useSaveChannelPrefsMutation,
   useInvitationsQuery,
   useAnswerInvitationMutation
 } = peopleApi

@@ -13,6 +13,11 @@ export function selectBeacon(state, beaconId) {
   return selectBeacons(state)?.find(beacon => beacon.id === beaconId)
 }
 
+/** Undefined until the list has been loaded once. */
+export function selectIsReferent(state) {
+  return selectBeacons(state)?.some(beacon => beacon.roles.includes('referent'))
+}
+
 export function selectTrack(state, beaconId) {
   return state.cache.tracksByBeacon[beaconId] ?? NO_FIXES
 }

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
+import { deliverySummary } from '../../../tools/deliveries'
 import { InfoRow } from '../../../ui'
 import { usePersonName } from '../../hooks/usePersonName'
 import { useTimeWords } from '../../hooks/useTimeWords'
@@ -8,6 +10,7 @@ export default function AcknowledgementRow({ alert }) {
   const { t } = useTranslation()
   const { moment } = useTimeWords()
   const nameOf = usePersonName()
+  const navigation = useNavigation()
 
   const title = alert.acknowledgedAt
     ? t('alert.acknowledgedBy', {
@@ -20,6 +23,10 @@ export default function AcknowledgementRow({ alert }) {
     <InfoRow
       icon={alert.acknowledgedAt ? 'account-check-outline' : 'account-clock-outline'}
       title={title}
+      text={alert.deliveries && deliverySummary(t, alert.deliveries)}
+      onPress={() =>
+        navigation.navigate('Deliveries', { alertId: alert.id, beaconId: alert.beaconId })
+      }
     />
   )
 }

@@ -1,0 +1,2 @@
+export * from './actions/syncPush'
+export * from './pushSlice'
