@@ -11,7 +11,7 @@ export function formatPlainPosition(position) {
   return parts.map(part => `${part.degrees} ${part.minutes}${part.hemisphere}`).join(' ')
 }
 
-function splitPosition({ lat, lon }) {
+export function splitPosition({ lat, lon }) {
   return [
     { ...splitAngle(lat, { degreeDigits: 2 }), hemisphere: lat < 0 ? 'S' : 'N' },
     { ...splitAngle(lon, { degreeDigits: 3 }), hemisphere: lon < 0 ? 'W' : 'E' }

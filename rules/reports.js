@@ -1,7 +1,6 @@
 import { plausibleTime, predatesErasure } from './beaconTime.js'
 import { screenFixes } from './fixes.js'
-import { distanceM } from './geo.js'
-import { enabledZone, GPS_INTERVALS_MIN } from './settings.js'
+import { enabledZone, GPS_INTERVALS_MIN, isOutsideZone } from './settings.js'
 
 /**
  * Decides what a report means for a beacon, however late it comes and however often.
@@ -43,7 +42,7 @@ function readings(status, report) {
 
 function firstFixOutside(zone, fixes) {
   if (!zone) return null
-  return fixes.find(fix => distanceM(zone, fix) > zone.radiusM) ?? null
+  return fixes.find(fix => isOutsideZone(zone, fix)) ?? null
 }
 
 function judgeAlarm({ alarm, erasedAt, now }) {

@@ -1,3 +1,4 @@
+import { distanceM } from './geo.js'
 import { Refusal } from './Refusal.js'
 
 export const GPS_INTERVALS_MIN = [5, 10, 15, 20]
@@ -19,6 +20,10 @@ export const DEFAULT_SETTINGS = {
 export function enabledZone(settings) {
   if (!settings.zoneEnabled) return null
   return { lat: settings.zoneLat, lon: settings.zoneLon, radiusM: settings.zoneRadiusM }
+}
+
+export function isOutsideZone(zone, position) {
+  return distanceM(zone, position) > zone.radiusM
 }
 
 /** The settings after a change by someone with `roles`. Fields that are left out stay as they are. */

@@ -32,6 +32,7 @@ const ACCESS = {
   'POST /beacons/:beaconId/transfer':                [204, 403, 403, 404, 404, 404, 401],
   'PUT /beacons/:beaconId/settings':                 [200, 200, 200, 404, 404, 404, 401],
   'GET /beacons/:beaconId/fixes':                    [200, 200, 403, 404, 404, 404, 401],
+  'GET /beacons/:beaconId/alerts':                   [200, 200, 200, 404, 404, 404, 401],
   'GET /beacons/:beaconId/members':                  [200, 200, 200, 404, 404, 404, 401],
   'DELETE /beacons/:beaconId/members/:membershipId': [204, 403, 204, 404, 404, 404, 401],
   'POST /beacons/:beaconId/invites':                 [200, 403, 403, 404, 404, 404, 401],

@@ -39,6 +39,17 @@ export function beaconRoutes(records, now) {
     response.json(fixes.filter(fix => isFixVisible(view, fix)))
   })
 
+  router.get('/beacons/:beaconId/alerts', (request, response) => {
+    const timeWindow = parseTimeWindow(request.query, now())
+    const beacon = findBeacon(records, request)
+    const view = viewOfBeacon(beacon, request.user)
+
+    const fixes = beacon.fixes.filter(fix => isFixVisible(view, fix))
+    const startFixOf = alert => fixes.find(fix => fix.id === alert.startFixId) ?? null
+    const alerts = beacon.alerts.filter(alert => isWithin(timeWindow, alert.startedAt))
+    response.json(alerts.map(alert => ({ ...alert, startFix: startFixOf(alert) })))
+  })
+
   router.put('/beacons/:beaconId/settings', (request, response) => {
     const { user } = request
     const changes = parseInput(settingsInput, request.body)

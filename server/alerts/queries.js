@@ -49,6 +49,16 @@ export function selectOpenAlerts(db, beaconIds) {
   )
 }
 
+export function selectAlerts(db, { beaconId, since, until }) {
+  return db.rows(
+    `SELECT ${ALERT_COLUMNS}
+     FROM alerts
+     WHERE beacon_id = $1 AND started_at BETWEEN $2 AND coalesce($3::timestamptz, 'infinity')
+     ORDER BY started_at, type`,
+    [beaconId, since, until]
+  )
+}
+
 export function selectAlertOfMember(db, { alertId, userId }) {
   return db.row(
     `SELECT ${ALERT_COLUMNS}

@@ -2,13 +2,20 @@ import { Router } from 'express'
 
 import { closeInput } from '../../rules/inputs/alerts.js'
 import { parseInput } from '../../rules/inputs/parseInput.js'
-import { alertCaller } from '../ids.js'
+import { parseTimeWindow } from '../../rules/inputs/timeWindow.js'
+import { alertCaller, beaconCaller } from '../ids.js'
 import { acknowledgeAlert } from './acknowledgeAlert.js'
 import { closeAlert } from './closeAlert.js'
 import { readAlert } from './readAlert.js'
+import { readAlertHistory } from './readAlertHistory.js'
 
 export function alertRoutes(context) {
   const router = Router()
+
+  router.get('/beacons/:beaconId/alerts', async (request, response) => {
+    const timeWindow = parseTimeWindow(request.query, context.now())
+    response.json(await readAlertHistory(context, beaconCaller(request), timeWindow))
+  })
 
   router.get('/alerts/:alertId', async (request, response) => {
     response.json(await readAlert(context, alertCaller(request)))

@@ -60,6 +60,17 @@ export function markLinked(db, { beaconId, userId, now }) {
   )
 }
 
+/** After a lapse, the year runs from today. Returns null for a beacon that was never linked. */
+export function addSubscriptionYear(db, { beaconId, now }) {
+  return db.row(
+    `UPDATE beacons
+     SET subscription_ends_at = greatest(subscription_ends_at, $2::timestamptz) + interval '1 year'
+     WHERE id = $1 AND subscription_ends_at IS NOT NULL
+     RETURNING serial, subscription_ends_at AS "subscriptionEndsAt"`,
+    [beaconId, now]
+  )
+}
+
 export async function markUnlinked(db, beaconId) {
   await db.rows('DELETE FROM memberships WHERE beacon_id = $1', [beaconId])
   await db.rows(

@@ -87,6 +87,10 @@ export function selectLastFixes(db, beaconIds) {
   )
 }
 
+export function selectFixesById(db, fixIds) {
+  return db.rows(`SELECT ${FIX_COLUMNS} FROM fixes WHERE id = ANY ($1)`, [fixIds])
+}
+
 export function selectFixes(db, { beaconId, since, until }) {
   return db.rows(
     `SELECT ${FIX_COLUMNS}

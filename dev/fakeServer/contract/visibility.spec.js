@@ -89,6 +89,18 @@ describeContract('who sees the position', server => {
     assert.doesNotMatch(JSON.stringify(body), /"lat"/)
   })
 
+  it('gives the start fix of a past alert to the wearer, and not to that referent', async () => {
+    const { beacon, wearer, referent } = await crewAtSea('alertOnly')
+    const alert = await beacon.press()
+    await referent.post(`/alerts/${alert.id}/close`, { reason: 'rescued' })
+
+    const [forWearer] = (await wearer.get(`${beacon.path}/alerts`)).body
+    const [forReferent] = (await referent.get(`${beacon.path}/alerts`)).body
+
+    assert.equal(forWearer.startFix.lat, 47.52)
+    assert.equal(forReferent.startFix, null)
+  })
+
   it('tells a stranger that the beacon does not exist', async () => {
     const { beacon } = await crewAtSea('always')
     const stranger = await server.addAccount()
