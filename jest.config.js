@@ -5,6 +5,7 @@ const PACKAGES_TO_TRANSFORM = [
   '@?react-native',
   '@react-navigation',
   '@shopify/flash-list',
+  'color',
   'immer',
   'react-error-boundary',
   'react-redux'

@@ -14,6 +14,9 @@ import { ServicesContext } from './services'
 import { createStore } from './store'
 import { launch } from './store/launch'
 import { darkTheme, lightTheme } from './styles/themes'
+import { Glyph } from './ui'
+
+const PAPER_SETTINGS = { icon: props => <Glyph {...props} /> }
 
 export default function App({ services }) {
   const [store] = useState(() => createStore(services))
@@ -28,7 +31,7 @@ export default function App({ services }) {
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={services.windowMetrics}>
-              <PaperProvider theme={theme}>
+              <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
                 <StatusBar barStyle="light-content" />
                 <ErrorBoundary FallbackComponent={CrashScreen}>
                   <Navigator />

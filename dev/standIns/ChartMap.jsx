@@ -1,22 +1,35 @@
-import { useRef, useState } from 'react'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { METRES_PER_DEGREE, toRadians } from '../../rules/geo'
+import { createProjection } from './chartProjection'
 
 const GRID_PIXELS = 72
 const MAX_DOTTED_FIXES = 60
 
-/** The map for the browser: a bare chart that can be dragged. */
-export default function ChartMap({ frame, lines = [], marker, zone, look, onUserMove }) {
+/** The map for the browser: a bare chart. Dragging moves the zone's centre, or else the chart. */
+export default function ChartMap({
+  frame,
+  lines = [],
+  marker,
+  zone,
+  look,
+  onUserMove,
+  onPickCentre
+}) {
   const [size, setSize] = useState(null)
   const [draggedFrame, setDraggedFrame] = useState(frame)
-  const isDragging = useRef(false)
+
   const shownFrame = frame ?? draggedFrame
   const chart = size?.height > 0 && createProjection(shownFrame, size)
 
-  function handlePointerMove({ buttons, movementX, movementY }) {
-    isDragging.current = buttons > 0
-    if (!isDragging.current) return
+  function pickCentre({ nativeEvent }) {
+    onPickCentre?.(chart.toPlace({ x: nativeEvent.offsetX, y: nativeEvent.offsetY }))
+  }
+
+  function handlePointerMove(event) {
+    const { buttons, movementX, movementY } = event
+    if (buttons === 0) return
+    if (onPickCentre) return pickCentre(event)
     const centre = chart.toPlace({ x: size.width / 2 - movementX, y: size.height / 2 - movementY })
     setDraggedFrame({ ...shownFrame, ...centre })
     onUserMove()
@@ -30,6 +43,7 @@ export default function ChartMap({ frame, lines = [], marker, zone, look, onUser
           aria-label="Chart"
           width="100%"
           height="100%"
+          onPointerDown={pickCentre}
           onPointerMove={handlePointerMove}
         >
           <path d={gridPath(size)} stroke={look.wash} />
@@ -45,6 +59,9 @@ export default function ChartMap({ frame, lines = [], marker, zone, look, onUser
             <Line key={line.key} line={line} chart={chart} ink={look.ink} />
           ))}
           {marker && <Marker marker={marker} chart={chart} />}
+          {zone && onPickCentre && (
+            <circle {...chart.toCircle(zone)} r={7} fill="none" stroke={look.ink} strokeWidth={4} />
+          )}
         </svg>
       )}
     </View>
@@ -77,24 +94,6 @@ function Marker({ marker, chart }) {
       <circle {...circle} r={10} fill={marker.fill} stroke={marker.ring} strokeWidth={3} />
     </g>
   )
-}
-
-function createProjection(frame, { width, height }) {
-  const squeeze = Math.cos(toRadians(frame.lat))
-  const latScale = Math.min(height / frame.latSpan, width / (frame.lonSpan * squeeze))
-  const lonScale = latScale * squeeze
-
-  return {
-    toCircle: ({ lat, lon }, radiusM = 0) => ({
-      cx: width / 2 + (lon - frame.lon) * lonScale,
-      cy: height / 2 - (lat - frame.lat) * latScale,
-      r: (radiusM / METRES_PER_DEGREE) * latScale
-    }),
-    toPlace: ({ x, y }) => ({
-      lat: frame.lat - (y - height / 2) / latScale,
-      lon: frame.lon + (x - width / 2) / lonScale
-    })
-  }
 }
 
 function gridPath({ width, height }) {

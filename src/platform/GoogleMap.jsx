@@ -1,38 +1,70 @@
 import { useEffect, useRef, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import MapView, { Circle, Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps'
 
-const DASHES = [8, 12]
+import { distanceM } from '../../rules/geo'
+
+const DASH_POINTS = 12
+const DASHES_PER_GAP = 12
 const CENTRED = { x: 0.5, y: 0.5 }
 
-/** Moves to `frame` whenever that changes, and stays where it is while `frame` is null. */
-export default function GoogleMap({ frame, lines = [], marker, zone, look, onUserMove }) {
+/**
+ * Moves to `frame` whenever that changes, and stays where it is while `frame` is null.
+ * With `onPickCentre`, the zone's centre can be dragged or set by a tap.
+ */
+export default function GoogleMap({
+  frame,
+  lines = [],
+  marker,
+  zone,
+  look,
+  onUserMove,
+  onPickCentre
+}) {
   const map = useRef(null)
   const [isReady, setIsReady] = useState(false)
-  const [initialRegion] = useState(() => toRegion(frame))
+  const [region, setRegion] = useState(() => toRegion(frame))
 
   useEffect(() => {
     if (isReady && frame) map.current.animateToRegion(toRegion(frame))
   }, [isReady, frame])
 
-  function handleMoveStart(region, { isGesture }) {
+  function handleMoveStart(startRegion, { isGesture }) {
     if (isGesture) onUserMove?.()
+  }
+
+  function handlePick({ nativeEvent: { coordinate } }) {
+    onPickCentre?.({ lat: coordinate.latitude, lon: coordinate.longitude })
   }
 
   return (
     <MapView
+      // On Android the map reads its theme only once, so another theme needs another map.
+      key={look.isDark}
       ref={map}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={look.isDark ? 'dark' : 'light'}
-      initialRegion={initialRegion}
+      initialRegion={region}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
       onRegionChangeStart={handleMoveStart}
+      onRegionChangeComplete={shown => setRegion(shown)}
+      onPress={handlePick}
+      onPoiClick={handlePick}
     >
+      {zone && onPickCentre && (
+        <Marker
+          draggable
+          zIndex={1}
+          pinColor={look.ink}
+          coordinate={toCoordinate(zone)}
+          onDragEnd={handlePick}
+        />
+      )}
       {zone && (
         <Circle
           center={toCoordinate(zone)}
@@ -48,7 +80,8 @@ export default function GoogleMap({ frame, lines = [], marker, zone, look, onUse
           coordinates={line.points.map(toCoordinate)}
           strokeWidth={line.isGap ? 2 : 3}
           strokeColor={look.ink}
-          lineDashPattern={line.isGap ? DASHES : undefined}
+          lineCap="butt"
+          lineDashPattern={line.isGap ? dashesFor(line) : undefined}
         />
       ))}
       {marker && (
@@ -67,6 +100,14 @@ export default function GoogleMap({ frame, lines = [], marker, zone, look, onUse
       )}
     </MapView>
   )
+}
+
+// Google Maps measures dashes in points on Android, and in metres on iOS.
+function dashesFor({ points }) {
+  if (Platform.OS === 'android') return [DASH_POINTS, DASH_POINTS]
+  const spanM = Math.max(...points.map(point => distanceM(points[0], point)))
+  const dashM = Math.max(1, spanM / (2 * DASHES_PER_GAP))
+  return [dashM, dashM]
 }
 
 function toCoordinate({ lat, lon }) {

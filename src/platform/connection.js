@@ -11,12 +11,13 @@ export function createConnection(apiUrl) {
     fetch: (url, options) => fetch(url, options),
     openSocket: url => new WebSocket(url),
 
-    // NetInfo also reports each change of signal strength, which is no change of network.
+    // NetInfo also reports the present state and each change of signal strength, which are no news.
     onChange(listener) {
       let lastNetwork
       return NetInfo.addEventListener(({ type, isConnected }) => {
         const network = isConnected === false ? 'none' : type
-        if (network !== lastNetwork) listener(network !== 'none')
+        const isNews = lastNetwork ? network !== lastNetwork : network === 'none'
+        if (isNews) listener(network !== 'none')
         lastNetwork = network
       })
     }

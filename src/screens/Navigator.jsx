@@ -14,6 +14,8 @@ import AlertScreen from './AlertScreen/AlertScreen'
 import BeaconScreen from './BeaconScreen/BeaconScreen'
 import ChannelsScreen from './ChannelsScreen/ChannelsScreen'
 import DeliveriesScreen from './DeliveriesScreen/DeliveriesScreen'
+import HistoryEntryScreen from './HistoryEntryScreen/HistoryEntryScreen'
+import HistoryScreen from './HistoryScreen/HistoryScreen'
 import HomeScreen from './HomeScreen/HomeScreen'
 import { usePush } from './hooks/usePush'
 import IncomingAlert from './IncomingAlert/IncomingAlert'
@@ -21,6 +23,7 @@ import InvitationsScreen from './InvitationsScreen/InvitationsScreen'
 import PeopleScreen from './PeopleScreen/PeopleScreen'
 import ProfileScreen from './ProfileScreen/ProfileScreen'
 import RegisterScreen from './RegisterScreen/RegisterScreen'
+import SettingsScreen from './SettingsScreen/SettingsScreen'
 import SignInScreen from './SignInScreen/SignInScreen'
 
 const Stack = createNativeStackNavigator()
@@ -48,6 +51,9 @@ function SignedInStack() {
         <Stack.Screen name="Beacon" component={BeaconScreen} />
         <Stack.Screen name="Alert" component={AlertScreen} />
         <Stack.Screen name="Deliveries" component={DeliveriesScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="HistoryEntry" component={HistoryEntryScreen} />
         <Stack.Screen name="People" component={PeopleScreen} />
         <Stack.Screen name="Channels" component={ChannelsScreen} />
         <Stack.Screen name="AddBeacon" component={AddBeaconScreen} />

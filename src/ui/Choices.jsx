@@ -1,31 +1,41 @@
-import { RadioButton } from 'react-native-paper'
+import { View } from 'react-native'
+import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper'
 
 import { useStyles } from '../styles/useStyles'
 
 /** One of a few options, each a `{ value, label }`. */
-export default function Choices({ options, value, onChange }) {
+export default function Choices({ options, value: chosen, onChange }) {
+  const { colors } = useTheme()
   const styles = useStyles(stylesFor)
 
   return (
-    <RadioButton.Group value={value} onValueChange={onChange}>
-      {options.map(option => (
-        <RadioButton.Item
-          key={option.value}
-          value={option.value}
-          label={option.label}
-          mode="android"
-          position="leading"
-          style={styles.option}
-          labelStyle={styles.label}
-        />
+    <View role="radiogroup">
+      {options.map(({ value, label }) => (
+        <TouchableRipple
+          key={value}
+          role="radio"
+          aria-checked={value === chosen}
+          onPress={() => onChange(value)}
+        >
+          <View style={styles.option}>
+            <Icon
+              source={value === chosen ? 'radiobox-marked' : 'radiobox-blank'}
+              size={24}
+              color={colors.primary}
+            />
+            <Text variant="bodyLarge" style={styles.label}>
+              {label}
+            </Text>
+          </View>
+        </TouchableRipple>
       ))}
-    </RadioButton.Group>
+    </View>
   )
 }
 
 function stylesFor({ grid }) {
   return {
-    option: { paddingHorizontal: 0, gap: grid(1) },
-    label: { textAlign: 'left' }
+    option: { flexDirection: 'row', alignItems: 'center', gap: grid(1.5), minHeight: grid(6) },
+    label: { flex: 1 }
   }
 }

@@ -37,7 +37,7 @@ export default function ConfirmDialog({
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {text && <Text variant="bodyLarge">{text}</Text>}
             {children}
-            {problem && <Notice icon="alert-circle-outline" text={problem} />}
+            {problem && <Notice isAnnounced icon="alert-circle-outline" text={problem} />}
           </ScrollView>
           <Dialog.Actions style={styles.actions}>
             <Button contentStyle={styles.button} onPress={() => onCancel()}>

@@ -1,4 +1,5 @@
-import { View } from 'react-native'
+import { useEffect } from 'react'
+import { AccessibilityInfo, View } from 'react-native'
 import { Icon, Text, TouchableRipple } from 'react-native-paper'
 
 import { faces } from '../styles/fonts'
@@ -6,10 +7,23 @@ import { useStyles } from '../styles/useStyles'
 import { useTone } from '../styles/useTone'
 
 /** A coloured message, with an optional `lead` in bold. A banner runs from edge to edge. */
-export default function Notice({ tone = 'warning', icon, lead, text, isBanner, onPress }) {
+export default function Notice({
+  tone = 'warning',
+  icon,
+  lead,
+  text,
+  isBanner,
+  isAnnounced,
+  onPress
+}) {
   const styles = useStyles(stylesFor)
   const { fill, ink } = useTone(tone)
   const boxStyle = [!isBanner && styles.rounded, { backgroundColor: fill }]
+
+  const announcement = isAnnounced && [lead, text].join(' ')
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement)
+  }, [announcement])
 
   const content = (
     <View style={styles.content}>

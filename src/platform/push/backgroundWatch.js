@@ -37,8 +37,10 @@ export function createBackgroundWatch({ push, keychain, storage, clock, t }) {
     const session = await untilItWorks(clock, keychain.read)
     if (!session) return stop()
 
+    const stopListening = push.onSessionEnded(stop)
     push.register(session.token)
     await stopped
+    stopListening()
   }
 
   async function resumeWatch() {

@@ -16,6 +16,7 @@ const LONG_VIBRATION = [100, 800, 300, 800, 300, 800]
 export const ANDROID_NOTIFICATION = { smallIcon: 'ic_notification', pressAction: { id: 'default' } }
 
 export function createNotifier(t) {
+  let lastTap = null
   async function isAllowed() {
     const { authorizationStatus } = await notifee.getNotificationSettings()
     const isBlocked = await notifee.isChannelBlocked(ALERT_CHANNEL)
@@ -26,7 +27,7 @@ export function createNotifier(t) {
     isAllowed,
 
     /** Resolves with false when the user's settings hide it. A later one replaces its alert's last. */
-    async show({ alertId, beaconId, event, title, body }) {
+    async show({ deliveryId, alertId, beaconId, event, title, body }) {
       const channelId = await notifee.createChannel({
         id: ALERT_CHANNEL,
         name: t('notifications.alertChannel'),
@@ -41,7 +42,7 @@ export function createNotifier(t) {
         // The title holds the wearer's name, and on Android the library reads it as HTML.
         title: Platform.OS === 'android' ? escapeHtml(title) : title,
         body,
-        data: { alertId, beaconId },
+        data: { deliveryId, alertId, beaconId },
         android: {
           ...ANDROID_NOTIFICATION,
           channelId,
@@ -62,14 +63,21 @@ export function createNotifier(t) {
     onTap(listener) {
       async function handleEvent({ type, detail }) {
         const tap = type === EventType.PRESS && alertOf(detail)
-        if (tap) listener(tap)
+        if (!tap) return
+        lastTap = tap
+        listener(tap)
       }
       notifee.onForegroundEvent(handleEvent)
       notifee.onBackgroundEvent(handleEvent)
     },
 
     /** The tap that started the app, once. `onTap` may report the same tap too. */
-    takeLaunchTap: async () => alertOf(await notifee.getInitialNotification())
+    async takeLaunchTap() {
+      const tap = alertOf(await notifee.getInitialNotification())
+
+      // On Android the library keeps any tap as the initial one, even a tap from days ago.
+      return tap?.deliveryId === lastTap?.deliveryId ? null : tap
+    }
   }
 }
 

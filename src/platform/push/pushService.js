@@ -4,6 +4,7 @@ import { openPushSocket } from './pushSocket'
 /** The PushService. It lives outside React, so that Android can run it with no screen at all. */
 export function createPushService({ notifier, appState, ...socketServices }) {
   const messageListeners = createListeners()
+  const sessionEndListeners = createListeners()
   const shownDeliveries = new Set()
   let socket = null
   let registration = null
@@ -33,7 +34,10 @@ export function createPushService({ notifier, appState, ...socketServices }) {
           if (message.token) resolve(message.token)
           if (message.event) receive(message)
         },
-        onSessionEnded: unregister
+        onSessionEnded() {
+          unregister()
+          sessionEndListeners.tell()
+        }
       })
     })
   }
@@ -59,6 +63,7 @@ export function createPushService({ notifier, appState, ...socketServices }) {
     },
     unregister,
     onMessage: messageListeners.add,
+    onSessionEnded: sessionEndListeners.add,
 
     onOpen(listener) {
       openListener = listener

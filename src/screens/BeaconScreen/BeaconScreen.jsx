@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { wearerWords } from '../../tools/beaconWords'
+import { Notice } from '../../ui'
 import AlertLink from '../components/AlertLink'
 import BeaconGone from '../components/BeaconGone'
 import Page from '../components/Page'
@@ -11,7 +12,7 @@ import BeaconMap from './components/BeaconMap'
 import BeaconSummary from './components/BeaconSummary'
 import BeaconTiles from './components/BeaconTiles'
 
-export default function BeaconScreen({ route }) {
+export default function BeaconScreen({ navigation, route }) {
   const { t } = useTranslation()
   const beacon = useBeacon(route.params.beaconId)
 
@@ -27,6 +28,14 @@ export default function BeaconScreen({ route }) {
           <AlertLink key={alert.id} alert={alert} />
         ))}
         <StaleNotice isBanner beacon={beacon} />
+        {beacon.alertedReferentCount === 0 && (
+          <Notice
+            isBanner
+            icon="shield-alert-outline"
+            text={t('readiness.nobodyAlerted')}
+            onPress={() => navigation.navigate('People', { beaconId: beacon.id })}
+          />
+        )}
         <BeaconMap beacon={beacon} />
         <BeaconSummary beacon={beacon} />
       </PageScroll>

@@ -24,6 +24,7 @@ export default function ConnectionBanner() {
   if (!isOffline && !isCatchingUp) return null
   return (
     <Notice
+      isAnnounced
       isBanner
       tone="offline"
       icon={isOffline ? 'cloud-off-outline' : 'cloud-sync-outline'}

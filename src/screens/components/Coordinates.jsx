@@ -1,16 +1,27 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Text } from 'react-native-paper'
 
-import { formatPosition } from '../../../rules/coordinates'
+import { formatPosition, splitPosition } from '../../../rules/coordinates'
 import { faces } from '../../styles/fonts'
 
 // Any larger, and a line would break in the middle of a number on a small phone.
 const MAX_TEXT_SCALE = 1.1
 
 export default function Coordinates({ position, isLarge }) {
+  const { t } = useTranslation()
+  const spokenAngles = splitPosition(position).map(({ degrees, minutes, hemisphere }) =>
+    t('position.spoken', {
+      degrees: Number(degrees),
+      minutes: Number(minutes),
+      hemisphere: t(`position.hemispheres.${hemisphere}`)
+    })
+  )
+
   return (
     <Text
       selectable
+      accessibilityLabel={spokenAngles.join(', ')}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[faces.mono, isLarge ? styles.large : styles.normal]}
     >

@@ -10,6 +10,7 @@ export default function PageScroll({ isPadded, children }) {
 
   return (
     <ScrollView
+      focusable
       contentContainerStyle={[styles.content, isPadded && styles.padded]}
       keyboardShouldPersistTaps="handled"
       refreshControl={<RefreshControl {...pullToRefresh} />}

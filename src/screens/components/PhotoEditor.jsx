@@ -50,7 +50,7 @@ export default function PhotoEditor({ profile }) {
           />
         )}
       </View>
-      {problem && <Notice icon="alert-circle-outline" text={problem} />}
+      {problem && <Notice isAnnounced icon="alert-circle-outline" text={problem} />}
       {isRemoving && (
         <RequestDialog
           title={t('profile.photo.remove')}

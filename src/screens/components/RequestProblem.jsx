@@ -8,5 +8,7 @@ export default function RequestProblem({ error, lead }) {
   const { t } = useTranslation()
 
   if (!error) return null
-  return <Notice icon="alert-circle-outline" lead={lead} text={describeError(t, error)} />
+  return (
+    <Notice isAnnounced icon="alert-circle-outline" lead={lead} text={describeError(t, error)} />
+  )
 }

@@ -8,5 +8,12 @@ export default function StaleNotice({ beacon, isBanner }) {
   const isStale = useIsStale(beacon)
 
   if (!isStale) return null
-  return <Notice isBanner={isBanner} icon="clock-alert-outline" text={t('position.stale')} />
+  return (
+    <Notice
+      isAnnounced={isBanner}
+      isBanner={isBanner}
+      icon="clock-alert-outline"
+      text={t('position.stale')}
+    />
+  )
 }

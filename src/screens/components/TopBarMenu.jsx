@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { Menu } from 'react-native-paper'
 
 import { RoundButton } from '../../ui'
@@ -30,14 +31,16 @@ export default function TopBarMenu({ items }) {
       anchorPosition="bottom"
       onDismiss={() => setIsOpen(false)}
     >
-      {items.map(item => (
-        <Menu.Item
-          key={item.label}
-          leadingIcon={item.icon}
-          title={item.label}
-          onPress={() => choose(item)}
-        />
-      ))}
+      <View role="menu">
+        {items.map(item => (
+          <Menu.Item
+            key={item.label}
+            leadingIcon={item.icon}
+            title={item.label}
+            onPress={() => choose(item)}
+          />
+        ))}
+      </View>
     </Menu>
   )
 }

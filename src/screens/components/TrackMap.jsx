@@ -5,6 +5,7 @@ import { FAB, useTheme } from 'react-native-paper'
 
 import { enabledZone } from '../../../rules/settings'
 import { useServices } from '../../services'
+import { markerColors } from '../../styles/markerColors'
 import { useStyles } from '../../styles/useStyles'
 import { frameAround, trackLines } from '../../tools/track'
 
@@ -49,13 +50,6 @@ export default memo(function TrackMap({ fix, track, settings, isAlert, isStale }
     </View>
   )
 })
-
-function markerColors(colors, { isAlert, isStale }) {
-  if (isStale)
-    return { fill: colors.warning, ring: colors.onWarning, halo: `${colors.onWarning}33` }
-  const fill = isAlert ? colors.alert : colors.primary
-  return { fill, ring: colors.onHeader, halo: `${fill}33` }
-}
 
 function stylesFor({ colors, grid }) {
   return {

@@ -7,6 +7,10 @@ export const beaconsApi = api.injectEndpoints({
     // The whole 24 hours each time: asking only for newer fixes would miss a late SMS.
     track: read(build, beaconId => `/beacons/${beaconId}/fixes`),
 
+    pastFixes: read(build, period => pathForPeriod('fixes', period)),
+
+    pastAlerts: read(build, period => pathForPeriod('alerts', period)),
+
     linkBeacon: write(build, label => ({ method: 'POST', path: '/beacons/link', body: label })),
 
     renameBeacon: write(build, ({ beaconId, name }) => ({
@@ -34,9 +38,15 @@ export const beaconsApi = api.injectEndpoints({
 export const {
   useBeaconsQuery,
   useTrackQuery,
+  usePastFixesQuery,
+  usePastAlertsQuery,
   useLinkBeaconMutation,
   useRenameBeaconMutation,
   useTransferBeaconMutation,
   useUnlinkBeaconMutation,
   useSaveSettingsMutation
 } = beaconsApi
+
+function pathForPeriod(list, { beaconId, since, until }) {
+  return `/beacons/${beaconId}/${list}?since=${since}&until=${until}`
+}

@@ -50,6 +50,10 @@ export const cacheSlice = createSlice({
         const beaconId = meta.arg.originalArgs
         return update(cache, { tracksByBeacon: { ...cache.tracksByBeacon, [beaconId]: payload } })
       })
+      .addMatcher(beaconsApi.endpoints.saveSettings.matchFulfilled, (state, { payload }) => {
+        const beacon = state.beacons?.find(({ id }) => id === payload.beaconId)
+        if (beacon) beacon.settings = payload
+      })
       .addMatcher(isAlertAnswer, (state, { payload: { beacon, ...details } }) => {
         const cache = current(state)
         return update(cache, {

@@ -39,7 +39,7 @@ export default function BoxScanner({ onScanned }) {
 
   return (
     <>
-      {problem && <Notice icon="camera-outline" text={problem} />}
+      {problem && <Notice isAnnounced icon="camera-outline" text={problem} />}
       {isScanning && (
         <View style={styles.viewfinder}>
           <ErrorBoundary fallback={null} onError={handleCameraError}>

@@ -61,6 +61,7 @@ function LinkProblem({ error }) {
   if (error.status !== ALREADY_LINKED) return <RequestProblem error={error} />
   return (
     <Notice
+      isAnnounced
       icon="alert-circle-outline"
       lead={describeError(t, error)}
       text={t('addBeacon.secondHand', { supportContact })}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
 import { useServices } from '../../../services'
+import { durationWords } from '../../../tools/timeWords'
 import { InfoRow } from '../../../ui'
-import { useTimeWords } from '../../hooks/useTimeWords'
 import { useDrift } from '../useDrift'
 import AcknowledgementRow from './AcknowledgementRow'
 import CallerRows from './CallerRows'
@@ -10,7 +10,6 @@ import SharePositionRow from './SharePositionRow'
 
 export default function AlertFacts({ alert, beacon }) {
   const { t } = useTranslation()
-  const { duration } = useTimeWords()
   const { seaRescueNumber } = useServices()
   const drift = useDrift(alert, beacon)
 
@@ -20,7 +19,7 @@ export default function AlertFacts({ alert, beacon }) {
         <InfoRow
           icon="navigation-variant"
           title={t('alert.drift', drift)}
-          text={t('alert.driftSpan', { duration: duration(drift.spanMs) })}
+          text={t('alert.driftSpan', { duration: durationWords(t, drift.spanMs) })}
         />
       )}
       <AcknowledgementRow alert={alert} />

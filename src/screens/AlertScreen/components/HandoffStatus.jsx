@@ -28,6 +28,7 @@ export default function HandoffStatus({ alertId, onServer, isBanner }) {
   }
   return (
     <Notice
+      isAnnounced
       {...LOOKS[status]}
       isBanner={isBanner}
       lead={t(`handoff.${status}.lead`)}

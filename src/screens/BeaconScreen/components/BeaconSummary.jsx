@@ -4,11 +4,13 @@ import { Divider, Text } from 'react-native-paper'
 
 import { useStyles } from '../../../styles/useStyles'
 import { batteryWords, distanceWords } from '../../../tools/beaconWords'
+import { capitalise } from '../../../tools/names'
 import { SoftText } from '../../../ui'
 import Coordinates from '../../components/Coordinates'
 import StateBadge from '../../components/StateBadge'
 import { useIsStale } from '../../hooks/useIsStale'
 import { useTimeWords } from '../../hooks/useTimeWords'
+import Readiness from './Readiness'
 
 export default function BeaconSummary({ beacon }) {
   const { t } = useTranslation()
@@ -48,6 +50,7 @@ export default function BeaconSummary({ beacon }) {
           <Figure label={t('beacon.accuracy')} value={`± ${distanceWords(t, lastFix.accuracyM)}`} />
         )}
       </View>
+      <Readiness beacon={beacon} />
     </View>
   )
 }
@@ -59,10 +62,6 @@ function Figure({ label, value }) {
       <Text variant="titleMedium">{value}</Text>
     </View>
   )
-}
-
-function capitalise(text) {
-  return text[0].toUpperCase() + text.slice(1)
 }
 
 function stylesFor({ colors, grid }) {

@@ -7,7 +7,7 @@ import { PINNED_TEXT_MAX_SCALE } from '../../../styles/fonts'
 import { useStyles } from '../../../styles/useStyles'
 import { ButtonRow } from '../../../ui'
 
-const ICONS_BY_SCREEN = { People: 'account-multiple' }
+const ICONS_BY_SCREEN = { Settings: 'tune', People: 'account-multiple', History: 'history' }
 
 export default function BeaconTiles({ beaconId }) {
   const { t } = useTranslation()

@@ -7,6 +7,7 @@ import { useStyles } from '../../../styles/useStyles'
 import { wearerWords } from '../../../tools/beaconWords'
 import StaleNotice from '../../components/StaleNotice'
 import StateBadge from '../../components/StateBadge'
+import SubscriptionNotice from '../../components/SubscriptionNotice'
 import { useTimeWords } from '../../hooks/useTimeWords'
 import { showAlert } from '../../showAlert'
 import BeaconFacts from './BeaconFacts'
@@ -53,6 +54,7 @@ export default function BeaconCard({ beacon }) {
         ))}
         <BeaconFacts beacon={beacon} color={softInk} />
         {beacon.state !== 'off' && <StaleNotice beacon={beacon} />}
+        {!isAlert && <SubscriptionNotice beacon={beacon} />}
       </View>
     </TouchableRipple>
   )

@@ -31,7 +31,7 @@ export default function ProviderButtons() {
 
   return (
     <View style={styles.buttons}>
-      {problem && <Notice icon="alert-circle-outline" text={problem} />}
+      {problem && <Notice isAnnounced icon="alert-circle-outline" text={problem} />}
       {Object.keys(signInProviders).map(provider => (
         <ActionButton
           key={provider}
