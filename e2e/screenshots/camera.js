@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises'
 
+import AxeBuilder from '@axe-core/playwright'
 import { createInstance } from 'i18next'
 
 export const FOLDER = 'build/screenshots'
@@ -22,6 +23,8 @@ export async function createCamera({ browser, previewUrl }, phone) {
   page.on('pageerror', error => console.error(error))
   const devTools = await context.newCDPSession(page)
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets })
+
+  const violations = []
 
   function press(key, role = 'button') {
     return page
@@ -49,10 +52,10 @@ export async function createCamera({ browser, previewUrl }, phone) {
     await press(name)
   }
 
-  /** Waits for the start of a text, up to its first placeholder. */
+  /** Waits for the start of a text, up to its first placeholder, and brings it into view. */
   function see(key) {
     const [text] = t(key).split('{{')
-    return page.getByText(text).filter({ visible: true }).first().waitFor()
+    return page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded()
   }
 
   async function shoot(name, awaitedKey) {
@@ -60,6 +63,7 @@ export async function createCamera({ browser, previewUrl }, phone) {
     await page.mouse.move(0, 0)
     await page.waitForTimeout(ANIMATION_MS)
     await page.screenshot({ path: `${FOLDER}/${name}-${colorScheme}.png` })
+    violations.push(...(await findViolations(page, `${name}-${colorScheme}`)))
   }
 
   function setNetwork(network) {
@@ -68,7 +72,13 @@ export async function createCamera({ browser, previewUrl }, phone) {
     )
   }
 
-  return { page, t, setNetwork, press, type, restart, signInAs, see, shoot }
+  return { page, t, setNetwork, press, type, restart, signInAs, shoot, violations }
+}
+
+async function findViolations(page, screenName) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze()
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')
+  return serious.map(({ id, nodes }) => `${screenName}: ${id} at ${nodes[0].html}`)
 }
 
 async function loadTranslations(language) {
