@@ -6,6 +6,7 @@ export async function listen(app) {
   await once(server, 'listening')
 
   return {
+    server,
     url: `http://127.0.0.1:${server.address().port}`,
     async stop() {
       server.close().closeAllConnections()

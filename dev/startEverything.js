@@ -13,7 +13,7 @@ export async function startEverything({ databaseUrl, apiPort = 0, previewPort = 
   const replayedOuting = trackFile && (await readGpxOuting(trackFile))
 
   const outside = await startOutside()
-  const settings = { ...outside.settings, DATABASE_URL: databaseUrl, PORT: apiPort }
+  const settings = { ...outside.settings, DATABASE_URL: databaseUrl, PORT: String(apiPort) }
   const config = readConfig(serverSettings, settings)
   const server = await startServer({ config, log: createLog({ level: 'warn' }) })
 

@@ -13,15 +13,11 @@ export function beaconState({ poweredOn, openAlerts }) {
   return poweredOn ? 'on' : 'off'
 }
 
-export function mayOpenAlert({ type, openAlerts }) {
-  if (type === 'manual') return !alertThatAbsorbsPress(openAlerts)
-  return !openAlerts.some(alert => alert.type === type)
-}
-
-/** The open alert, if any, because of which a press opens no alert of its own. */
-export function alertThatAbsorbsPress(openAlerts) {
-  const manual = openAlerts.find(alert => alert.type === 'manual')
-  return manual ?? openAlerts.find(alert => alert.state === 'active')
+/** The open alert, if any, that keeps a new one of this type from opening. */
+export function blockingAlert({ type, openAlerts }) {
+  const ofSameType = openAlerts.find(alert => alert.type === type)
+  if (type !== 'manual') return ofSameType
+  return ofSameType ?? openAlerts.find(alert => alert.state === 'active')
 }
 
 export function closeReasonsFor(roles) {

@@ -43,7 +43,7 @@ export const storageSettings = z.object({
 
 export const serverSettings = storageSettings.extend({
   HOST: z.string().min(1).default('127.0.0.1'),
-  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
+  PORT: z.string().regex(/^\d+$/).transform(Number).pipe(z.number().max(65535)).default(3000),
   SIGN_IN_PROVIDERS: json.pipe(z.record(z.string(), signInProvider)),
   SMTP_URL: addressWithTls('smtp'),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address'),

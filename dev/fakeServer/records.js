@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { isOpen, mayOpenAlert } from '../../rules/alerts.js'
+import { blockingAlert, isOpen } from '../../rules/alerts.js'
 import { countAlertedReferents, withDefaultPrefs } from '../../rules/channels.js'
 import { byFixTime } from '../../rules/fixes.js'
 import { Refusal } from '../../rules/Refusal.js'
@@ -138,7 +138,7 @@ function fixTakenAt(beacon, time) {
 }
 
 function openAlert(beacon, { type, startedAt, startFix }) {
-  if (!mayOpenAlert({ type, openAlerts: beacon.alerts.filter(isOpen) })) return
+  if (blockingAlert({ type, openAlerts: beacon.alerts.filter(isOpen) })) return
   beacon.alerts.push({
     id: randomUUID(),
     beaconId: beacon.id,

@@ -2,9 +2,11 @@ import { createListeners } from '../../src/tools/listeners'
 
 export function createAppState() {
   const listeners = createListeners()
+  let isInForeground = true
+  listeners.add(value => (isInForeground = value))
 
   return {
-    isInForeground: () => true,
+    isInForeground: () => isInForeground,
     onChange: listeners.add,
 
     goToBackground: () => listeners.tell(false),

@@ -4,6 +4,7 @@ import { createListeners } from '../../src/tools/listeners'
 export function createNotifier({ isAllowed = true, launchTap = null, onShow = () => {} } = {}) {
   const taps = createListeners()
   const shown = []
+  const dismissed = []
 
   return {
     isAllowed: async () => isAllowed,
@@ -13,11 +14,13 @@ export function createNotifier({ isAllowed = true, launchTap = null, onShow = ()
       onShow(message)
       return true
     },
+    dismiss: alertId => dismissed.push(alertId),
     clear: () => shown.splice(0),
     onTap: taps.add,
     takeLaunchTap: async () => launchTap,
 
     shown,
+    dismissed,
     tap: taps.tell
   }
 }

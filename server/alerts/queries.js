@@ -18,23 +18,23 @@ export async function claimAlarm(db, { beaconId, number }) {
   return claimed !== null
 }
 
-export function insertAlert(db, { beaconId, type, startedAt, startFixAt, awaitsFix = false }) {
+export function insertAlert(db, { beaconId, type, startedAt, startFixAt, awaitedFix }) {
   return db.row(
-    `INSERT INTO alerts (beacon_id, type, started_at, start_fix_id, awaits_fix)
+    `INSERT INTO alerts (beacon_id, type, started_at, start_fix_id, awaited_fix)
      VALUES ($1, $2, $3, (SELECT id FROM fixes WHERE beacon_id = $1 AND fix_at = $4), $5)
      RETURNING ${ALERT_COLUMNS}`,
-    [beaconId, type, startedAt, startFixAt, awaitsFix]
+    [beaconId, type, startedAt, startFixAt, awaitedFix]
   )
 }
 
-/** Returns false when the alert was not waiting for a fix. */
-export async function stopAwaitingFix(db, alertId) {
+/** Returns false when the alert was waiting for no fix, or already for this kind. */
+export async function updateAwaitedFix(db, { alertId, awaitedFix }) {
   const alert = await db.row(
     `UPDATE alerts
-     SET awaits_fix = false
-     WHERE id = $1 AND awaits_fix
+     SET awaited_fix = $2
+     WHERE id = $1 AND awaited_fix IS NOT NULL AND awaited_fix IS DISTINCT FROM $2
      RETURNING id`,
-    [alertId]
+    [alertId, awaitedFix]
   )
   return alert !== null
 }

@@ -1,8 +1,8 @@
-import { alertThatAbsorbsPress, mayOpenAlert } from '../../rules/alerts.js'
+import { blockingAlert } from '../../rules/alerts.js'
 import { hasStalePosition } from '../../rules/staleness.js'
 import { tellOfFirstFix, tellOfOpening, tellOfPress } from '../deliveries/tellReferents.js'
 import { updateCase } from '../rescue/cases.js'
-import { claimAlarm, insertAlert, selectOpenAlerts, stopAwaitingFix } from './queries.js'
+import { claimAlarm, insertAlert, selectOpenAlerts, updateAwaitedFix } from './queries.js'
 import { signalAlert } from './signalAlert.js'
 
 /**
@@ -10,33 +10,33 @@ import { signalAlert } from './signalAlert.js'
  * already open. The caller holds the beacon's lock.
  */
 export async function raiseAlerts(tx, beaconId, verdict) {
-  const { alarm, hasNewLastFix, status } = verdict
+  const { hasNewLastFix, status } = verdict
   const openAlerts = await selectOpenAlerts(tx.db, [beaconId])
-  const isNewAlarm = alarm && (await claimAlarm(tx.db, { beaconId, number: alarm.number }))
+  const isPositionFresh = status.lastFixAt !== null && !hasStalePosition(status, tx.now())
+  let hasNews = hasNewLastFix
 
-  const absorbingAlert = alertThatAbsorbsPress(openAlerts)
-  if (isNewAlarm && alarm.type === 'manual' && absorbingAlert) await tellOfPress(tx, absorbingAlert)
+  for (const cause of await claimCauses(tx, beaconId, verdict)) {
+    const blocking = blockingAlert({ type: cause.type, openAlerts })
+    if (!blocking) {
+      const awaitedFix = isPositionFresh ? null : 'any'
+      await tellOfOpening(tx, await insertAlert(tx.db, { beaconId, awaitedFix, ...cause }))
+      hasNews = true
+    } else if (cause.type === 'manual') {
+      await tellOfPress(tx, blocking, cause.startedAt)
+    }
+  }
 
   if (hasNewLastFix) {
-    for (const alert of openAlerts) await passOnFix(tx, alert)
+    for (const alert of openAlerts) await passOnFix(tx, alert, isPositionFresh)
   }
-
-  const awaitsFix = status.lastFixAt === null || hasStalePosition(status, tx.now())
-  const causes = causesIn(verdict, isNewAlarm).filter(({ type }) =>
-    mayOpenAlert({ type, openAlerts })
-  )
-  for (const cause of causes) {
-    await tellOfOpening(tx, await insertAlert(tx.db, { beaconId, awaitsFix, ...cause }))
-  }
-
-  const hasNews = hasNewLastFix || causes.length > 0
   if (hasNews && openAlerts.length > 0) await updateCase(tx, beaconId)
 }
 
-function causesIn({ alarm, firstFixOutsideZone, status }, isNewAlarm) {
+async function claimCauses(tx, beaconId, { alarm, firstFixOutsideZone, status }) {
   const causes = []
-  if (isNewAlarm)
+  if (alarm && (await claimAlarm(tx.db, { beaconId, number: alarm.number }))) {
     causes.push({ type: alarm.type, startedAt: alarm.at, startFixAt: status.lastFixAt })
+  }
   if (firstFixOutsideZone) {
     const { fixAt } = firstFixOutsideZone
     causes.push({ type: 'zone', startedAt: fixAt, startFixAt: fixAt })
@@ -44,7 +44,12 @@ function causesIn({ alarm, firstFixOutsideZone, status }, isNewAlarm) {
   return causes
 }
 
-async function passOnFix(tx, alert) {
-  if (await stopAwaitingFix(tx.db, alert.id)) await tellOfFirstFix(tx, alert)
+// A backlog comes oldest first. If the first fix is itself stale, the first fresh one is told of too.
+async function passOnFix(tx, alert, isFresh) {
+  const wasAwaited = await updateAwaitedFix(tx.db, {
+    alertId: alert.id,
+    awaitedFix: isFresh ? null : 'fresh'
+  })
+  if (wasAwaited) await tellOfFirstFix(tx, alert)
   else await signalAlert(tx, alert)
 }

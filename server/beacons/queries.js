@@ -48,6 +48,7 @@ export function lockBeaconsOfUser(db, userId) {
   )
 }
 
+/** A beacon with a subscription has been linked before, so what it recorded until now is not the new owner's. */
 export function markLinked(db, { beaconId, userId, now }) {
   return db.rows(
     `UPDATE beacons
@@ -98,13 +99,16 @@ export async function updateOwner(db, { beaconId, userId }) {
 export async function deleteTrack(db, { beaconId, now }) {
   await db.rows('DELETE FROM alerts WHERE beacon_id = $1', [beaconId])
   await db.rows('DELETE FROM fixes WHERE beacon_id = $1', [beaconId])
-  await db.rows('UPDATE beacon_settings SET share_mode = DEFAULT WHERE beacon_id = $1', [beaconId])
   await db.rows(
     `UPDATE beacons
      SET last_fix_at = NULL, erased_at = $2
      WHERE id = $1`,
     [beaconId, now]
   )
+}
+
+export function resetSharing(db, beaconId) {
+  return db.rows('UPDATE beacon_settings SET share_mode = DEFAULT WHERE beacon_id = $1', [beaconId])
 }
 
 /** The beacons that the user is an active member of: all of them, or only `beaconId`. */

@@ -29,24 +29,13 @@ export function upsertChannelPref(db, membershipId, { alertType, email, sms, pus
   )
 }
 
-export function insertDeliveries(db, { alertId, occasion, recipients, now }) {
+export function insertDeliveries(db, { alertId, occasion, pressedAt, recipients, now }) {
   return db.rows(
-    `INSERT INTO deliveries (alert_id, occasion, queued_at, membership_id, channel)
-     SELECT $1, $2, $3, "membershipId", channel
-     FROM json_to_recordset($4) AS recipient ("membershipId" uuid, channel text)
+    `INSERT INTO deliveries (alert_id, occasion, pressed_at, queued_at, membership_id, channel)
+     SELECT $1, $2, $3, $4, "membershipId", channel
+     FROM json_to_recordset($5) AS recipient ("membershipId" uuid, channel text)
      RETURNING id, channel`,
-    [alertId, occasion, now, JSON.stringify(recipients)]
-  )
-}
-
-/** A failed message, or a push that no phone confirmed, has told its referent nothing. */
-export function selectRecentlyTold(db, { alertId, since }) {
-  return db.rows(
-    `SELECT DISTINCT membership_id AS "membershipId"
-     FROM deliveries
-     WHERE alert_id = $1 AND queued_at > $2 AND status <> 'failed'
-       AND (channel <> 'push' OR status = 'delivered' OR occasion = 'press')`,
-    [alertId, since]
+    [alertId, occasion, pressedAt, now, JSON.stringify(recipients)]
   )
 }
 
@@ -54,7 +43,7 @@ export function selectRecentlyTold(db, { alertId, since }) {
 const MESSAGE_COLUMNS = `
   deliveries.id AS "deliveryId", channel, occasion, queued_at AS "queuedAt",
   referent.email, referent.phone_e164 AS "phoneE164", referent.language,
-  referent.time_zone AS "timeZone",
+  referent.time_zone AS "timeZone", pressed_at AS "pressedAt",
   alerts.id AS "alertId", type, started_at AS "startedAt", close_reason AS "closeReason",
   beacons.id AS "beaconId", reported_interval_min AS "intervalMin",
   coalesce(wearer.display_name, beacons.name) AS name, wearer.gear_note AS "gearNote",

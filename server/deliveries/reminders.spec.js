@@ -53,6 +53,18 @@ describe('after the first messages, a referent', async () => {
     })
   }
 
+  it('is also told of the first fresh fix when a backlog began with a stale one', async () => {
+    const { beacon } = await pairInAlert([])
+    await beacon.report({ fixes: [fixAt('10:00')] })
+    await expectMessages(...TO_CLAIRE)
+    await beacon.report({ fixes: [fixAt('11:00')] })
+
+    await beacon.report({ fixes: [fixAt('12:00')] })
+
+    const [text] = await expectMessages(...TO_CLAIRE)
+    assert.match(text.text, /Position at 13:00/)
+  })
+
   it('is not told of each fix otherwise', async () => {
     const { beacon } = await pairInAlert()
 
@@ -80,15 +92,50 @@ describe('after the first messages, a referent', async () => {
     assert.match(text.text, /Léa pressed the bracelet at 13:11/)
   })
 
-  it('is told of a press during a zone alert that they muted', async () => {
-    const { beacon, claire } = await addPair(ZONE_OF_500_M)
+  it('is told the time of a press that came late', async () => {
+    const { beacon } = await pairInAlert()
+    server.clock.set(at('15:00'))
+
+    await beacon.press({ alarm: { type: 'manual', number: 9, at: at('12:30') } })
+
+    const [text] = await expectMessages(...TO_CLAIRE)
+    assert.match(text.text, /Léa pressed the bracelet at 13:30/)
+  })
+
+  async function pairUnawareOfZoneAlert({ email }) {
+    const { beacon, claire, lea } = await addPair(ZONE_OF_500_M)
     await claire.put(`${beacon.path}/channel-prefs`, [
-      { alertType: 'zone', email: false, sms: false, push: false }
+      { alertType: 'zone', email, sms: false, push: false }
     ])
     await beacon.report({ fixes: [fixAt('11:58', northOfCentre(800))] })
     await expectMessages()
+    return { beacon, lea }
+  }
+
+  it('is told of a press during a zone alert that they muted', async () => {
+    const { beacon } = await pairUnawareOfZoneAlert({ email: false })
 
     await beacon.press()
+
+    await expectMessages(...TO_CLAIRE)
+  })
+
+  it('is told of a press while the only message of a zone alert is stuck', async () => {
+    server.outside.mail.mode = 'fail'
+    const { beacon } = await pairUnawareOfZoneAlert({ email: true })
+    server.clock.set(at('12:03'))
+
+    await beacon.press()
+
+    await expectMessages('sms to Claire', 'push to Claire')
+  })
+
+  it('is told of the closing of a muted alert after being told of a press during it', async () => {
+    const { beacon, lea } = await pairUnawareOfZoneAlert({ email: false })
+    await beacon.press()
+    const [, , push] = await expectMessages(...TO_CLAIRE)
+
+    await lea.post(`/alerts/${push.alertId}/close`, { reason: 'rescued' })
 
     await expectMessages(...TO_CLAIRE)
   })

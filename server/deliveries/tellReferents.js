@@ -1,20 +1,27 @@
 import { enabledChannels } from '../../rules/channels.js'
-import { MINUTE_MS } from '../../rules/time.js'
+import { MINUTE_MS, SECOND_MS } from '../../rules/time.js'
 import { selectOpenAlerts } from '../alerts/queries.js'
 import { signalAlert } from '../alerts/signalAlert.js'
 import { lockBeacon } from '../beacons/queries.js'
 import { inTransaction } from '../db/database.js'
-import { dropUnsent, insertDeliveries, selectRecentlyTold } from './queries.js'
+import { dropUnsent, insertDeliveries, selectDeliveries } from './queries.js'
 import { readReferents } from './referents.js'
 
 // Who is told what, and when. Deliveries are queued in the transaction that holds the beacon's lock.
 
 const REMINDER_DELAYS_MS = [2 * MINUTE_MS, 5 * MINUTE_MS]
-const QUIET_AFTER_MESSAGE_MS = 10 * MINUTE_MS
+
+// For how long a message, by its status, spares its referent the news of a further press.
+const QUIET_MS = {
+  delivered: 10 * MINUTE_MS,
+  sent: 10 * MINUTE_MS,
+  sending: 15 * SECOND_MS,
+  failed: 0
+}
 
 export async function tellOfOpening(tx, alert) {
   const data = { alertId: alert.id, beaconId: alert.beaconId }
-  await tellAll(tx, alert, 'opened')
+  await queueDeliveries(tx, alert, { occasion: 'opened' })
   await tx.jobs.add(
     tx.db,
     REMINDER_DELAYS_MS.map(delayMs => ({ queue: 'reminder', data, delayMs }))
@@ -26,51 +33,60 @@ export function remindIfUnacknowledged(context, { alertId, beaconId }) {
     await lockBeacon(tx.db, beaconId)
     const openAlerts = await selectOpenAlerts(tx.db, [beaconId])
     const alert = openAlerts.find(({ id }) => id === alertId)
-    if (alert?.state === 'active') await tellAll(tx, alert, 'unacknowledged')
+    if (alert?.state === 'active') await queueDeliveries(tx, alert, { occasion: 'unacknowledged' })
   })
 }
 
 export function tellOfFirstFix(tx, alert) {
-  return tellAll(tx, alert, 'firstFix')
+  return queueDeliveries(tx, alert, { occasion: 'firstFix' })
 }
 
 /** For a press that opened no alert. A forgotten or muted alert must not silence the bracelet. */
-export async function tellOfPress(tx, alert) {
-  const since = new Date(tx.now() - QUIET_AFTER_MESSAGE_MS)
-  const told = await selectRecentlyTold(tx.db, { alertId: alert.id, since })
-  const toldIds = told.map(({ membershipId }) => membershipId)
+export async function tellOfPress(tx, alert, pressedAt) {
+  const earlier = await selectDeliveries(tx.db, alert.id)
+  const recent = earlier.filter(({ queuedAt, status }) => tx.now() - queuedAt < QUIET_MS[status])
 
-  const all = await readReferents(tx.db, [alert.beaconId])
-  const referents = all.filter(({ membershipId }) => !toldIds.includes(membershipId))
-  await queueDeliveries(tx, { alert, occasion: 'press', referents, channelsOf: 'manual' })
+  function channelsOf({ userId, prefs }) {
+    const wasJustTold = recent.some(delivery => delivery.userId === userId)
+    return wasJustTold ? [] : enabledChannels(prefs, 'manual')
+  }
+
+  await queueDeliveries(tx, alert, { occasion: 'press', pressedAt, channelsOf })
 }
 
 export async function tellOfClosing(tx, alert) {
+  const earlier = await selectDeliveries(tx.db, alert.id)
+
+  // Someone who muted this type of alert may still have been told of a press during it.
+  function channelsOf({ userId, prefs }) {
+    const wasToldOfPress = earlier.some(each => each.userId === userId && each.occasion === 'press')
+    return enabledChannels(prefs, wasToldOfPress ? 'manual' : alert.type)
+  }
+
   await dropUnsent(tx.db, alert.id)
-  await tellAll(tx, alert, 'closed')
+  await queueDeliveries(tx, alert, { occasion: 'closed', channelsOf })
 }
 
-async function tellAll(tx, alert, occasion) {
+async function queueDeliveries(
+  tx,
+  alert,
+  { channelsOf = ({ prefs }) => enabledChannels(prefs, alert.type), ...message }
+) {
   const referents = await readReferents(tx.db, [alert.beaconId])
-  await queueDeliveries(tx, { alert, occasion, referents, channelsOf: alert.type })
-}
-
-async function queueDeliveries(tx, { alert, occasion, referents, channelsOf }) {
-  const recipients = referents.flatMap(({ membershipId, prefs }) =>
-    enabledChannels(prefs, channelsOf).map(channel => ({ membershipId, channel }))
+  const recipients = referents.flatMap(referent =>
+    channelsOf(referent).map(channel => ({ membershipId: referent.membershipId, channel }))
   )
   const deliveries = await insertDeliveries(tx.db, {
+    ...message,
     alertId: alert.id,
-    occasion,
     recipients,
     now: tx.now()
   })
 
   // A push needs no job: whichever process holds the phone's socket sends it until it is confirmed.
-  const byGateway = deliveries.filter(({ channel }) => channel !== 'push')
-  await tx.jobs.add(
-    tx.db,
-    byGateway.map(({ id, channel }) => ({ queue: channel, data: { deliveryId: id } }))
-  )
+  const jobs = deliveries
+    .filter(({ channel }) => channel !== 'push')
+    .map(({ id, channel }) => ({ queue: channel, data: { deliveryId: id } }))
+  await tx.jobs.add(tx.db, jobs)
   await signalAlert(tx, alert)
 }

@@ -1,4 +1,5 @@
 import { callGateway } from './callGateway.js'
+import { GatewayError } from './GatewayError.js'
 
 export function createRescueCentre(config) {
   const headers = {
@@ -7,7 +8,10 @@ export function createRescueCentre(config) {
   }
 
   return {
-    send: xml =>
-      callGateway('rescue centre', config.RESCUE_CENTRE_URL, { method: 'POST', headers, body: xml })
+    async send(xml) {
+      const request = { method: 'POST', headers, body: xml }
+      const { ok, status } = await callGateway('rescue centre', config.RESCUE_CENTRE_URL, request)
+      if (!ok) throw new GatewayError(`The rescue centre answered ${status}`)
+    }
   }
 }

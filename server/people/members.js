@@ -5,14 +5,14 @@ import { eraseTrack } from '../beacons/eraseTrack.js'
 import { readBeacon } from '../beacons/readBeacons.js'
 import { deleteMembership, selectMembers } from './queries.js'
 
-/** Addresses are for the owner, who typed them. A photo shows once its person has accepted. */
+/** Addresses are for the owner, unless declined. A photo shows once its person has accepted. */
 export async function readMembers(context, caller) {
   const { roles } = await readBeacon(context, caller)
   const members = await selectMembers(context.db, caller.beaconId)
 
   return members.map(member => ({
     ...member,
-    email: roles.includes('owner') ? member.email : null,
+    email: roles.includes('owner') && member.status !== 'declined' ? member.email : null,
     photoUrl: member.status === 'active' ? member.photoUrl : null
   }))
 }

@@ -94,6 +94,32 @@ describe('a rescue case', async () => {
     assert.equal(centre.received[1].note, 'Closed by Yann Guillou: rescued.')
   })
 
+  it('is not held up by the stuck cancellation of an earlier one', async () => {
+    const { beacon, referent, handOff, close } = await startRescueScene(server)
+    await handOff(referent)
+    await server.settle()
+    centre.mode = 'refuse'
+    await close(referent)
+    await server.settle()
+    centre.mode = 'ok'
+
+    await handOff(referent, await beacon.press())
+
+    assert.deepEqual(await typesReceived(), ['Alert', 'Alert'])
+  })
+
+  it('opens for the alert now open when a phone hands off one that it has not seen close', async () => {
+    const { beacon, referent, handOff, close } = await startRescueScene(server)
+    await handOff(referent)
+    await close(referent)
+    await server.settle()
+    await beacon.press()
+
+    await handOff(referent)
+
+    assert.deepEqual(await typesReceived(), ['Alert', 'Cancel', 'Alert'])
+  })
+
   it('reaches a centre that was down when it returns, in order', async () => {
     const { beacon, referent, handOff, close } = await startRescueScene(server)
     centre.mode = 'fail'

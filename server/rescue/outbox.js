@@ -16,7 +16,7 @@ import {
   selectOldestUnaccepted
 } from './queries.js'
 
-// Only a beacon's oldest unaccepted message has a job, so that none can overtake another.
+// Only a case's oldest unaccepted message has a job, so that none can overtake another.
 
 /** Stores the alert file as it is now. Every attempt then sends these same bytes. */
 export async function queueCaseMessage(tx, { id: caseId, beaconId }, type, closedAlert) {
@@ -34,14 +34,14 @@ export async function queueCaseMessage(tx, { id: caseId, beaconId }, type, close
     fixes: await selectRecentFixes(db, { beaconId })
   })
 
-  const isFirstInLine = !(await selectOldestUnaccepted(db, beaconId))
+  const isFirstInLine = !(await selectOldestUnaccepted(db, caseId))
   await insertMessage(db, { ...message, caseId, xml })
-  if (isFirstInLine) await queueJob(tx, { beaconId, messageId: message.id })
+  if (isFirstInLine) await queueJob(tx, { beaconId, caseId, messageId: message.id })
 }
 
 /** Whatever the centre answers but a 2xx, the job fails and so is tried again. */
-export async function sendCaseMessage(context, { beaconId, messageId }) {
-  const message = await selectOldestUnaccepted(context.db, beaconId)
+export async function sendCaseMessage(context, { beaconId, caseId, messageId }) {
+  const message = await selectOldestUnaccepted(context.db, caseId)
   if (message?.id !== messageId) return
 
   await context.gateways.rescueCentre.send(message.xml)
@@ -49,8 +49,8 @@ export async function sendCaseMessage(context, { beaconId, messageId }) {
   await inTransaction(context, async tx => {
     await lockBeacon(tx.db, beaconId)
     const isFirstAcceptance = await markMessageAccepted(tx.db, { messageId, now: tx.now() })
-    const next = await selectOldestUnaccepted(tx.db, beaconId)
-    if (isFirstAcceptance && next) await queueJob(tx, { beaconId, messageId: next.id })
+    const next = await selectOldestUnaccepted(tx.db, caseId)
+    if (isFirstAcceptance && next) await queueJob(tx, { beaconId, caseId, messageId: next.id })
 
     for (const alert of await selectOpenAlerts(tx.db, [beaconId])) await signalAlert(tx, alert)
   })

@@ -1,21 +1,18 @@
 const CASE_COLUMNS = 'id, beacon_id AS "beaconId"'
 
-/** Returns false when this person has already handed this alert off. The first one dates the alert. */
-export async function insertHandoff(db, { alertId, userId, handoffAt }) {
-  const alert = await db.row(
+/** A person's repeat changes nothing. The first handoff dates the alert. */
+export function insertHandoff(db, { alertId, userId, handoffAt }) {
+  return db.rows(
     `WITH handoff AS (
        INSERT INTO handoffs (alert_id, user_id, handoff_at)
        VALUES ($1, $2, $3)
        ON CONFLICT DO NOTHING
-       RETURNING alert_id
      )
      UPDATE alerts
      SET rescue_handoff_at = coalesce(rescue_handoff_at, $3)
-     WHERE id = (SELECT alert_id FROM handoff)
-     RETURNING id`,
+     WHERE id = $1`,
     [alertId, userId, handoffAt]
   )
-  return alert !== null
 }
 
 export function selectOpenCase(db, beaconId) {
@@ -51,7 +48,7 @@ export function attachHandoff(db, { caseId, alertId, userId }) {
     `WITH handoff AS (
        UPDATE handoffs SET case_id = $1 WHERE alert_id = $2 AND user_id = $3
      )
-     UPDATE alerts SET case_id = $1 WHERE id = $2 AND case_id IS NULL`,
+     UPDATE alerts SET case_id = $1 WHERE id = $2`,
     [caseId, alertId, userId]
   )
 }
@@ -133,15 +130,14 @@ export function insertMessage(db, { id, caseId, sentAt, xml }) {
   )
 }
 
-export function selectOldestUnaccepted(db, beaconId) {
+export function selectOldestUnaccepted(db, caseId) {
   return db.row(
-    `SELECT rescue_messages.id, xml
+    `SELECT id, xml
      FROM rescue_messages
-     JOIN rescue_cases ON rescue_cases.id = case_id
-     WHERE beacon_id = $1 AND accepted_at IS NULL
+     WHERE case_id = $1 AND accepted_at IS NULL
      ORDER BY number
      LIMIT 1`,
-    [beaconId]
+    [caseId]
   )
 }
 

@@ -12,9 +12,7 @@ export function recordHandoff(context, caller, statedTime) {
     const { startedAt } = alert
     const handoffAt = boundHandoffTime({ handoffAt: statedTime, startedAt, now: tx.now() })
 
-    const isNew = await insertHandoff(tx.db, { ...caller, handoffAt })
-    if (!isNew) return
-
+    await insertHandoff(tx.db, { ...caller, handoffAt })
     if (beacon.openAlerts.length > 0) await joinCase(tx, beacon.id, caller)
     await signalAlert(tx, alert)
   })

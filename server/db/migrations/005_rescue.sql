@@ -30,5 +30,4 @@ CREATE TABLE rescue_messages (
   xml text,
   CONSTRAINT kept_until_accepted CHECK ((xml IS NULL) = (accepted_at IS NOT NULL))
 );
-CREATE INDEX ON rescue_messages (case_id);
-CREATE INDEX ON rescue_messages (number) WHERE accepted_at IS NULL;
+CREATE INDEX ON rescue_messages (case_id, number);

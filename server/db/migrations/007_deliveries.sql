@@ -1,5 +1,5 @@
--- True until the first fix of an alert that opened with a stale position or none.
-ALTER TABLE alerts ADD COLUMN awaits_fix boolean NOT NULL DEFAULT false;
+-- For an alert that opened with a stale position or none: which fix its referents are to be told of.
+ALTER TABLE alerts ADD COLUMN awaited_fix text CHECK (awaited_fix IN ('any', 'fresh'));
 
 CREATE TABLE deliveries (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -10,6 +10,7 @@ CREATE TABLE deliveries (
   channel text NOT NULL CHECK (channel IN ('email', 'sms', 'push')),
   occasion text NOT NULL
     CHECK (occasion IN ('opened', 'unacknowledged', 'press', 'firstFix', 'closed')),
+  pressed_at timestamptz CHECK ((pressed_at IS NOT NULL) = (occasion = 'press')),
   status text NOT NULL DEFAULT 'sending'
     CHECK (status IN ('sending', 'sent', 'delivered', 'failed', 'dropped')),
   queued_at timestamptz NOT NULL

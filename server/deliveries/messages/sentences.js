@@ -17,9 +17,8 @@ export function sentencesOf(message, now) {
   }
 
   function headline(name = message.name) {
-    const time = moment(
-      ['closed', 'press'].includes(occasion) ? message.queuedAt : message.startedAt
-    )
+    const timeByOccasion = { closed: message.queuedAt, press: message.pressedAt }
+    const time = moment(timeByOccasion[occasion] ?? message.startedAt)
     const reason = message.closeReason && t(`closeReasons.${message.closeReason}`)
     return t(`headlines.${occasion}`, { name, time, reason, alert: t(`alerts.${type}`) })
   }
