@@ -27,7 +27,7 @@ export function createNotifier(t) {
     isAllowed,
 
     /** Resolves with false when the user's settings hide it. A later one replaces its alert's last. */
-    async show({ deliveryId, alertId, beaconId, event, title, body }) {
+    async show({ deliveryId, alertId, beaconId, event, title, body }, { keepsRinging }) {
       const channelId = await notifee.createChannel({
         id: ALERT_CHANNEL,
         name: t('notifications.alertChannel'),
@@ -51,13 +51,14 @@ export function createNotifier(t) {
           importance: AndroidImportance.HIGH,
           visibility: AndroidVisibility.PUBLIC,
           sound: 'default',
-          loopSound: isUrgent
+          loopSound: isUrgent && keepsRinging
         },
         ios: { sound: 'default', interruptionLevel: isUrgent ? 'timeSensitive' : 'active' }
       })
       return isAllowed()
     },
 
+    dismiss: alertId => notifee.cancelDisplayedNotification(alertId),
     clear: () => notifee.cancelDisplayedNotifications(),
 
     onTap(listener) {

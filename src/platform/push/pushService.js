@@ -17,10 +17,11 @@ export function createPushService({ notifier, appState, ...socketServices }) {
 
     if (!shownDeliveries.has(deliveryId)) {
       messageListeners.tell(message)
-      const isShown = await notifier.show(message).catch(() => false)
+      const isInFront = appState.isInForeground()
+      const isShown = await notifier.show(message, { keepsRinging: !isInFront }).catch(() => false)
 
       // A confirmation tells the others that this referent was reached, so it must be true.
-      if (!isShown && !appState.isInForeground()) return
+      if (!isShown && !isInFront) return
       shownDeliveries.add(deliveryId)
     }
     socket?.send({ confirm: deliveryId })

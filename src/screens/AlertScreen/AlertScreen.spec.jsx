@@ -28,6 +28,12 @@ describe('the Alert screen', () => {
     expect(screen.getByText('Position unknown.')).toBeOnTheScreen()
   })
 
+  it('stops the notification from ringing', async () => {
+    const { phone, alert } = await openAlertAs('referent')
+
+    expect(phone.notifier.dismissed).toEqual([alert.id])
+  })
+
   it('lets a referent acknowledge', async () => {
     await openAlertAs('referent')
 

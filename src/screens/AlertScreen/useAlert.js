@@ -1,8 +1,7 @@
 import { useSelector } from 'react-redux'
 
-import { useAlertQuery } from '../../store/api'
-import { selectAlertDetails } from '../../store/cache'
-import { useBeacon } from '../hooks/useBeacon'
+import { useAlertQuery, useBeaconsQuery } from '../../store/api'
+import { selectAlertDetails, selectBeacon } from '../../store/cache'
 import { usePolled } from '../hooks/usePolled'
 
 /**
@@ -11,7 +10,8 @@ import { usePolled } from '../hooks/usePolled'
  */
 export function useAlert({ alertId, beaconId }) {
   const query = usePolled(useAlertQuery, alertId)
-  const beacon = useBeacon(beaconId)
+  usePolled(useBeaconsQuery)
+  const beacon = useSelector(state => selectBeacon(state, beaconId))
   const details = useSelector(state => selectAlertDetails(state, alertId))
   const summary = beacon?.openAlerts.find(({ id }) => id === alertId)
 

@@ -12,6 +12,7 @@ export function useDrift({ lastFixes = [], startedAt }, beacon) {
 
   return {
     ...drift,
+    knots: Number(drift.knots.toFixed(1)),
     heading: String(drift.headingDeg).padStart(3, '0'),
     compassPoint: COMPASS_POINTS[Math.round(drift.headingDeg / 45) % COMPASS_POINTS.length]
   }

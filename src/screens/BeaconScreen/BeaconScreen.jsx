@@ -3,20 +3,19 @@ import { useTranslation } from 'react-i18next'
 import { wearerWords } from '../../tools/beaconWords'
 import { Notice } from '../../ui'
 import AlertLink from '../components/AlertLink'
-import BeaconGone from '../components/BeaconGone'
 import Page from '../components/Page'
 import PageScroll from '../components/PageScroll'
 import StaleNotice from '../components/StaleNotice'
-import { useBeacon } from '../hooks/useBeacon'
+import withBeacon from '../components/withBeacon'
 import BeaconMap from './components/BeaconMap'
 import BeaconSummary from './components/BeaconSummary'
 import BeaconTiles from './components/BeaconTiles'
 
-export default function BeaconScreen({ navigation, route }) {
-  const { t } = useTranslation()
-  const beacon = useBeacon(route.params.beaconId)
+export default withBeacon(BeaconScreen)
 
-  if (!beacon) return <BeaconGone />
+function BeaconScreen({ beacon, navigation }) {
+  const { t } = useTranslation()
+
   return (
     <Page
       title={beacon.name}

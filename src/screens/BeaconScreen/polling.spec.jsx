@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { RefreshControl } from 'react-native'
 
-import { happen, passTime, press } from '../../../dev/testing/app'
+import { happen, passTime, press, server, waitForAnswers } from '../../../dev/testing/app'
 import { openBeaconAs } from '../../../dev/testing/app/scenes'
 import { fixAt } from '../../../dev/testing/examples'
 import { MINUTE_MS, SECOND_MS } from '../../../rules/time'
@@ -52,6 +52,42 @@ describe('a beacon on screen', () => {
     await happen(() => phone.push.receive({ beaconId: beacon.id, event: 'updated' }))
 
     expect(await screen.findByText(NEW_POSITION)).toBeOnTheScreen()
+  })
+
+  it('is refreshed by a push while another request hangs', async () => {
+    const { phone, beacon } = await openBeaconAs('wearer')
+    server.hang(`GET ${beacon.path}/fixes`)
+    await beacon.report({ batteryPct: 50 })
+    await passTime(30 * SECOND_MS)
+    await screen.findByText('50%')
+    await beacon.press()
+
+    await happen(() => phone.push.receive({ beaconId: beacon.id, event: 'updated' }))
+
+    expect(await screen.findByText(/^Manual alert/)).toBeOnTheScreen()
+  })
+
+  it('is refreshed again when a push comes while an older answer is on its way', async () => {
+    const { phone, beacon } = await openBeaconAs('wearer')
+    const fetch = jest.spyOn(phone.connection, 'fetch')
+    const push = () => happen(() => phone.push.receive({ beaconId: beacon.id, event: 'updated' }))
+    const listRequests = () => fetch.mock.calls.filter(([url]) => url.endsWith('/beacons'))
+
+    await push()
+    await push()
+
+    await waitFor(() => expect(listRequests()).toHaveLength(2))
+  })
+
+  it('does not redraw the map for a poll with no news, or for a tick', async () => {
+    const { phone } = await openBeaconAs('wearer')
+    const { lines } = map()
+
+    await passTime(MINUTE_MS)
+    await waitForAnswers(phone)
+
+    expect(screen.getByText('4 min ago, by data')).toBeOnTheScreen()
+    expect(map().lines).toBe(lines)
   })
 
   it('is refreshed by a pull', async () => {

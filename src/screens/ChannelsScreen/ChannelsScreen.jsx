@@ -2,20 +2,20 @@ import { useTranslation } from 'react-i18next'
 
 import { useSaveChannelPrefsMutation } from '../../store/api'
 import { ActionButton, Notice } from '../../ui'
-import BeaconGone from '../components/BeaconGone'
 import NotLoaded from '../components/NotLoaded'
 import Page from '../components/Page'
 import PageScroll from '../components/PageScroll'
 import RequestProblem from '../components/RequestProblem'
-import { useBeacon } from '../hooks/useBeacon'
+import withBeacon from '../components/withBeacon'
 import { useChannels } from '../hooks/useChannels'
 import ChannelGrid from './components/ChannelGrid'
 import PushLimit from './components/PushLimit'
 
-export default function ChannelsScreen({ route }) {
+export default withBeacon(ChannelsScreen)
+
+function ChannelsScreen({ beacon }) {
   const { t } = useTranslation()
-  const { beaconId } = route.params
-  const beacon = useBeacon(beaconId)
+  const beaconId = beacon.id
   const { query, prefs, silentTypes } = useChannels(beaconId)
   const [savePrefs, saving] = useSaveChannelPrefsMutation()
 
@@ -24,7 +24,6 @@ export default function ChannelsScreen({ route }) {
     savePrefs({ beaconId, changes })
   }
 
-  if (!beacon) return <BeaconGone />
   return (
     <Page
       title={t('channels.title')}

@@ -3,24 +3,23 @@ import { useTranslation } from 'react-i18next'
 
 import { distanceWords } from '../../tools/beaconWords'
 import { EmptyState, InfoRow } from '../../ui'
-import BeaconGone from '../components/BeaconGone'
 import HistoryRow from '../components/HistoryRow'
 import NotLoaded from '../components/NotLoaded'
 import Page from '../components/Page'
 import PageScroll from '../components/PageScroll'
 import TrackMap from '../components/TrackMap'
-import { useBeacon } from '../hooks/useBeacon'
+import withBeacon from '../components/withBeacon'
 import { useHistoryDay } from '../hooks/useHistoryDay'
 import { useTimeWords } from '../hooks/useTimeWords'
 import { showAlert } from '../showAlert'
 
 /** One fix or alert on the track of its day. The route holds its id, and never a position. */
-export default function HistoryEntryScreen({ route }) {
-  const { fullDate } = useTimeWords()
-  const { beaconId, id, time } = route.params
-  const beacon = useBeacon(beaconId)
+export default withBeacon(HistoryEntryScreen)
 
-  if (!beacon) return <BeaconGone />
+function HistoryEntryScreen({ beacon, route }) {
+  const { fullDate } = useTimeWords()
+  const { id, time } = route.params
+
   return (
     <Page title={fullDate(time)} subtitle={beacon.name}>
       <Entry beacon={beacon} id={id} time={time} />

@@ -5,19 +5,19 @@ import { useSelector } from 'react-redux'
 
 import { selectServerTime } from '../../store/time'
 import { EmptyState, Notice } from '../../ui'
-import BeaconGone from '../components/BeaconGone'
 import NotLoaded from '../components/NotLoaded'
 import Page from '../components/Page'
 import PageScroll from '../components/PageScroll'
-import { useBeacon } from '../hooks/useBeacon'
+import withBeacon from '../components/withBeacon'
 import { useHistoryDay } from '../hooks/useHistoryDay'
 import DayBar from './components/DayBar'
 import DayCalendar from './components/DayCalendar'
 import EntryList from './components/EntryList'
 
-export default function HistoryScreen({ route }) {
+export default withBeacon(HistoryScreen)
+
+function HistoryScreen({ beacon }) {
   const { t } = useTranslation()
-  const beacon = useBeacon(route.params.beaconId)
   const today = useSelector(state => startOfDay(selectServerTime(state)).getTime())
   const [day, setDay] = useState(today)
   const [isCalendarOpen, setIsCalendarOpen] = useState(false)
@@ -27,7 +27,6 @@ export default function HistoryScreen({ route }) {
     setIsCalendarOpen(false)
   }
 
-  if (!beacon) return <BeaconGone />
   return (
     <Page title={t('history.title')} subtitle={beacon.name}>
       <DayBar

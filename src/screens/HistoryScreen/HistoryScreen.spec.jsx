@@ -1,8 +1,10 @@
+import { FlashList } from '@shopify/flash-list'
 import { screen } from '@testing-library/react-native'
 
-import { press, server } from '../../../dev/testing/app'
+import { passTime, press, server, waitForAnswers } from '../../../dev/testing/app'
 import { openAlertAs, openBeaconAs } from '../../../dev/testing/app/scenes'
 import { fixAt } from '../../../dev/testing/examples'
+import { MINUTE_MS } from '../../../rules/time'
 
 function fixDated(time) {
   return { ...fixAt('12:00'), fixAt: new Date(time) }
@@ -67,6 +69,19 @@ describe('History', () => {
     expect(await screen.findByRole('button', { name: /Manual alert/ })).toHaveTextContent(
       /13:00.*Still open/
     )
+  })
+
+  it('does not render its list again for a poll with no news, or for a tick', async () => {
+    const { phone } = await openBeaconAs('wearer')
+    await press('History')
+    await listedTimes()
+    const list = () => screen.UNSAFE_getAllByType(FlashList.type).at(-1).props
+    const { renderItem } = list()
+
+    await passTime(MINUTE_MS)
+    await waitForAnswers(phone)
+
+    expect(list().renderItem).toBe(renderItem)
   })
 
   it('lists no position to a referent who may not see them', async () => {

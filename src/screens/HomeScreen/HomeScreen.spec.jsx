@@ -1,8 +1,10 @@
+import { FlashList } from '@shopify/flash-list'
 import { screen } from '@testing-library/react-native'
 
-import { launchApp, press, server } from '../../../dev/testing/app'
+import { launchApp, passTime, press, server, waitForAnswers } from '../../../dev/testing/app'
 import { addCrew } from '../../../dev/testing/crew'
 import { fixAt } from '../../../dev/testing/examples'
+import { MINUTE_MS } from '../../../rules/time'
 
 describe('Home', () => {
   it('acceptance check 1: a new account sees "No beacon yet" with both buttons', async () => {
@@ -43,6 +45,20 @@ describe('Home', () => {
     await press(/Kite bracelet/)
 
     expect(await screen.findByRole('heading', { name: 'Manual alert' })).toBeOnTheScreen()
+  })
+
+  it('does not render its list again for a poll with no news, or for a tick', async () => {
+    const { beacon, wearer } = await addCrew(server)
+    await beacon.report({ fixes: [fixAt('11:57')] })
+    const phone = await launchApp(wearer)
+    await screen.findByText('3 min ago')
+    const { renderItem } = screen.UNSAFE_getByType(FlashList.type).props
+
+    await passTime(MINUTE_MS)
+    await waitForAnswers(phone)
+
+    expect(screen.getByText('4 min ago')).toBeOnTheScreen()
+    expect(screen.UNSAFE_getByType(FlashList.type).props.renderItem).toBe(renderItem)
   })
 
   it('speaks French on a French phone', async () => {

@@ -8,7 +8,7 @@ import { useStyles } from '../../styles/useStyles'
 import { ActionBar, ActionButton } from '../../ui'
 import { showAlert } from '../showAlert'
 
-/** Covers whatever is on screen when an alert arrives while the app is in front. */
+/** Covers whatever is on screen when an alert arrives, until the user opens or dismisses it. */
 export default function IncomingAlert({ navigation }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
@@ -51,7 +51,7 @@ export default function IncomingAlert({ navigation }) {
 }
 
 function useIncomingMessage(navigation) {
-  const { appState, push } = useServices()
+  const { push } = useServices()
   const [message, setMessage] = useState(null)
 
   useEffect(() => {
@@ -65,7 +65,7 @@ function useIncomingMessage(navigation) {
       const route = navigation.getCurrentRoute()
       const isAttendedTo = route?.name === 'Alert' && route.params.beaconId === received.beaconId
       const isLoud = received.event !== 'updated'
-      if (isLoud && !isAttendedTo && appState.isInForeground()) setMessage(received)
+      if (isLoud && !isAttendedTo) setMessage(received)
     }
 
     const subscriptions = [
@@ -74,7 +74,7 @@ function useIncomingMessage(navigation) {
       navigation.addListener('state', () => dropIfAbout(navigation.getCurrentRoute().params ?? {}))
     ]
     return () => subscriptions.forEach(unsubscribe => unsubscribe())
-  }, [appState, navigation, push])
+  }, [navigation, push])
 
   return [message, () => setMessage(null)]
 }

@@ -55,6 +55,20 @@ describe('an alert that arrives while the app is in front', () => {
   })
 })
 
+describe('an alert that arrives in the background', () => {
+  it('covers the screen that the user comes back to', async () => {
+    const { phone, beacon } = await openBeaconAs('referent')
+    await press('Settings')
+    await happen(phone.appState.goToBackground)
+    const alert = await beacon.press()
+    await happen(() => phone.push.receive(pushAbout(alert, 'opened')))
+
+    await happen(phone.appState.returnToForeground)
+
+    expect(screen.getByRole('alert')).toHaveTextContent(TITLE)
+  })
+})
+
 describe('a notification that is tapped while the app is not running', () => {
   it('opens the Alert screen once, although the system reports the tap twice', async () => {
     const { beacon, referent } = await addCrew(server)

@@ -2,24 +2,23 @@ import { useTranslation } from 'react-i18next'
 
 import { useMembersQuery } from '../../store/api'
 import { Section } from '../../ui'
-import BeaconGone from '../components/BeaconGone'
 import NotLoaded from '../components/NotLoaded'
 import Page from '../components/Page'
 import PageScroll from '../components/PageScroll'
-import { useBeacon } from '../hooks/useBeacon'
+import withBeacon from '../components/withBeacon'
 import { usePolled } from '../hooks/usePolled'
 import ChannelsSection from './components/ChannelsSection'
 import MemberRow from './components/MemberRow'
 import OwnerTools from './components/OwnerTools'
 import RoleSection from './components/RoleSection'
 
-export default function PeopleScreen({ route }) {
+export default withBeacon(PeopleScreen)
+
+function PeopleScreen({ beacon }) {
   const { t } = useTranslation()
-  const beacon = useBeacon(route.params.beaconId)
-  const query = usePolled(useMembersQuery, route.params.beaconId)
+  const query = usePolled(useMembersQuery, beacon.id)
   const members = query.data
 
-  if (!beacon) return <BeaconGone />
   return (
     <Page title={t('people.title')} subtitle={beacon.name}>
       {members ? <People beacon={beacon} members={members} /> : <NotLoaded query={query} />}

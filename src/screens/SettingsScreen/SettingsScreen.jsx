@@ -4,24 +4,20 @@ import { useSelector } from 'react-redux'
 import { useSaveSettingsMutation } from '../../store/api'
 import { selectIsOffline } from '../../store/connection'
 import { ActionButton, Panel, ToggleRow } from '../../ui'
-import BeaconGone from '../components/BeaconGone'
 import Page from '../components/Page'
 import PageScroll from '../components/PageScroll'
 import RequestProblem from '../components/RequestProblem'
 import UnsavedChangesGuard from '../components/UnsavedChangesGuard'
-import { useBeacon } from '../hooks/useBeacon'
+import withBeacon from '../components/withBeacon'
 import { useDraft } from '../hooks/useDraft'
 import IntervalCard from './components/IntervalCard'
 import SharingCard from './components/SharingCard'
 import SyncBanner from './components/SyncBanner'
 import ZoneCard from './components/ZoneCard'
 
-export default function SettingsScreen({ route }) {
-  const beacon = useBeacon(route.params.beaconId)
-  return beacon ? <SettingsForm beacon={beacon} /> : <BeaconGone />
-}
+export default withBeacon(SettingsScreen)
 
-function SettingsForm({ beacon }) {
+function SettingsScreen({ beacon }) {
   const { t } = useTranslation()
   const isOffline = useSelector(selectIsOffline)
   const [saveSettings, saving] = useSaveSettingsMutation()

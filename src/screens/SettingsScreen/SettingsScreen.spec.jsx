@@ -64,6 +64,18 @@ describe('Beacon settings', () => {
     expect(screen.getByText('20 min')).toBeOnTheScreen()
   })
 
+  it('does not undo the change of someone else with an edit that was taken back', async () => {
+    const { beacon, owner } = await openSettingsAs('wearer')
+    await press('Immobility detection', 'switch')
+    await press('Immobility detection', 'switch')
+    await owner.put(`${beacon.path}/settings`, { immobilityEnabled: true })
+
+    await passTime(30 * SECOND_MS)
+
+    await screen.findByText(/Changed by Yann Guillou/)
+    expect(screen.getByRole('switch', { name: 'Immobility detection' })).toBeChecked()
+  })
+
   it('allows no edit while offline', async () => {
     const { phone } = await openSettingsAs('wearer')
 

@@ -1,9 +1,10 @@
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Text } from 'react-native-paper'
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
-import { selectUndialledNumber } from '../../store/rescue'
+import { dialerFailureCleared, selectUndialledNumber } from '../../store/rescue'
 import { PINNED_TEXT_MAX_SCALE } from '../../styles/fonts'
 import { useStyles } from '../../styles/useStyles'
 
@@ -12,6 +13,10 @@ export default function NumberToDial() {
   const { t } = useTranslation()
   const styles = useStyles(stylesFor)
   const number = useSelector(selectUndialledNumber)
+  const dispatch = useDispatch()
+
+  // The failure belongs to this screen's tap, and must not greet the user at the next alert.
+  useEffect(() => () => dispatch(dialerFailureCleared()), [dispatch])
 
   if (!number) return null
   return (

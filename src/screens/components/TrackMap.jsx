@@ -1,13 +1,11 @@
 import { memo, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { FAB, useTheme } from 'react-native-paper'
+import { FAB } from 'react-native-paper'
 
 import { enabledZone } from '../../../rules/settings'
-import { useServices } from '../../services'
-import { markerColors } from '../../styles/markerColors'
 import { useStyles } from '../../styles/useStyles'
 import { frameAround, trackLines } from '../../tools/track'
+import MapBox from './MapBox'
 
 /**
  * A marker at `fix`, the `track` and, given `settings`, the control zone. It keeps them all in
@@ -15,8 +13,6 @@ import { frameAround, trackLines } from '../../tools/track'
  */
 export default memo(function TrackMap({ fix, track, settings, isAlert, isStale }) {
   const { t } = useTranslation()
-  const { MapView } = useServices()
-  const { colors, mapLook } = useTheme()
   const styles = useStyles(stylesFor)
   const [isFollowing, setIsFollowing] = useState(true)
 
@@ -28,15 +24,16 @@ export default memo(function TrackMap({ fix, track, settings, isAlert, isStale }
   )
 
   return (
-    <View style={styles.map}>
-      <MapView
-        frame={isFollowing ? frame : null}
-        lines={trackLines(track)}
-        marker={{ ...fix, ...markerColors(colors, { isAlert, isStale }) }}
-        zone={zone}
-        look={mapLook}
-        onUserMove={() => setIsFollowing(false)}
-      />
+    <MapBox
+      style={styles.map}
+      frame={isFollowing ? frame : null}
+      lines={trackLines(track)}
+      zone={zone}
+      fix={fix}
+      isAlert={isAlert}
+      isStale={isStale}
+      onUserMove={() => setIsFollowing(false)}
+    >
       {!isFollowing && (
         <FAB
           icon="crosshairs-gps"
@@ -47,13 +44,13 @@ export default memo(function TrackMap({ fix, track, settings, isAlert, isStale }
           onPress={() => setIsFollowing(true)}
         />
       )}
-    </View>
+    </MapBox>
   )
 })
 
-function stylesFor({ colors, grid }) {
+function stylesFor({ grid }) {
   return {
-    map: { flexGrow: 1, minHeight: grid(22), backgroundColor: colors.tonal },
+    map: { flexGrow: 1, minHeight: grid(22) },
     recentre: { position: 'absolute', right: grid(2), top: grid(2) }
   }
 }

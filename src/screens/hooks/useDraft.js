@@ -3,20 +3,22 @@ import { useState } from 'react'
 /** Edits on top of `saved`. A poll may refresh `saved` at any time without touching them. */
 export function useDraft(saved) {
   const [edits, setEdits] = useState({})
-  const changed = Object.entries(edits).filter(([field, value]) => value !== saved[field])
+  const changes = whatDiffers(edits, saved)
 
   return {
     values: { ...saved, ...edits },
-    changes: Object.fromEntries(changed),
-    isDirty: changed.length > 0,
-    edit: fields => setEdits(earlier => ({ ...earlier, ...fields })),
+    changes,
+    isDirty: Object.keys(changes).length > 0,
+
+    // An edit that is taken back is forgotten, or it would later undo someone else's change.
+    edit: fields => setEdits(earlier => whatDiffers({ ...earlier, ...fields }, saved)),
 
     /** Forgets the edits that were there at this render, and keeps any made since. */
-    markSaved() {
-      setEdits(latest => {
-        const newer = Object.entries(latest).filter(([field, value]) => value !== edits[field])
-        return Object.fromEntries(newer)
-      })
-    }
+    markSaved: () => setEdits(latest => whatDiffers(latest, edits))
   }
+}
+
+function whatDiffers(fields, reference) {
+  const entries = Object.entries(fields)
+  return Object.fromEntries(entries.filter(([field, value]) => value !== reference[field]))
 }

@@ -9,6 +9,8 @@ export const api = createApi({
   baseQuery: (request, { dispatch }) => dispatch(sendWithRetries(request)),
   tagTypes: SERVER_DATA,
   refetchOnMountOrArgChange: true,
+  // By default one slow request would hold back every refresh, the one after a push included.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({})
 })
 

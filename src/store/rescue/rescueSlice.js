@@ -13,7 +13,7 @@ const rescueSlice = createSlice({
   name: 'rescue',
   initialState,
   reducers: {
-    dialerRequested(state) {
+    dialerFailureCleared(state) {
       state.undialledNumber = null
     },
     dialerFailed(state, { payload: number }) {
@@ -48,7 +48,7 @@ const rescueSlice = createSlice({
 
 export const rescueReducer = rescueSlice.reducer
 export const {
-  dialerRequested,
+  dialerFailureCleared,
   dialerFailed,
   operatorWordsRequested,
   handoffRecorded,

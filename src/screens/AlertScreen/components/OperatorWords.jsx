@@ -31,7 +31,11 @@ export default function OperatorWords({ alert, beacon }) {
 
       {drift && (
         <Text variant="bodyLarge">
-          {t('operator.drift', { ...drift, direction: t(`compass.${drift.compassPoint}`) })}
+          {t('operator.drift', {
+            ...drift,
+            count: drift.knots,
+            direction: t(`compass.${drift.compassPoint}`)
+          })}
         </Text>
       )}
       {wearer?.gearNote && (

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
 import { memo } from 'react'
 import { View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 
 import { useStyles } from '../../../styles/useStyles'
 import HistoryRow from '../../components/HistoryRow'
-import { usePullToRefresh } from '../../hooks/usePullToRefresh'
+import PageList from '../../components/PageList'
 
 export default memo(function EntryList({ alerts, fixes }) {
   const styles = useStyles(stylesFor)
   const navigation = useNavigation()
-  const pullToRefresh = usePullToRefresh()
 
   const entries = [
     ...alerts.map(alert => ({
@@ -39,15 +37,7 @@ export default memo(function EntryList({ alerts, fixes }) {
     )
   }
 
-  return (
-    <FlashList
-      data={entries}
-      keyExtractor={entry => entry.id}
-      renderItem={renderEntry}
-      contentContainerStyle={styles.list}
-      {...pullToRefresh}
-    />
-  )
+  return <PageList data={entries} renderItem={renderEntry} contentContainerStyle={styles.list} />
 })
 
 function stylesFor({ colors, grid, corner }) {

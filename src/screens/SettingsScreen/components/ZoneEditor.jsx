@@ -1,15 +1,13 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { Text, useTheme } from 'react-native-paper'
+import { Text } from 'react-native-paper'
 
 import { enabledZone, isOutsideZone } from '../../../../rules/settings'
-import { useServices } from '../../../services'
-import { markerColors } from '../../../styles/markerColors'
 import { useStyles } from '../../../styles/useStyles'
 import { distanceWords } from '../../../tools/beaconWords'
 import { frameAround } from '../../../tools/track'
 import { InfoRow, Notice, StepSlider } from '../../../ui'
+import MapBox from '../../components/MapBox'
 import StaleNotice from '../../components/StaleNotice'
 import { useIsStale } from '../../hooks/useIsStale'
 
@@ -21,8 +19,6 @@ const WESTERN_EUROPE = { lat: 46, lon: 2, latSpan: 14, lonSpan: 18 }
 
 export default function ZoneEditor({ beacon, settings, disabled, onChange }) {
   const { t } = useTranslation()
-  const { MapView } = useServices()
-  const { colors, mapLook } = useTheme()
   const styles = useStyles(stylesFor)
   const isStale = useIsStale(beacon)
 
@@ -48,16 +44,15 @@ export default function ZoneEditor({ beacon, settings, disabled, onChange }) {
 
   return (
     <>
-      <View style={styles.map}>
-        <MapView
-          frame={frame}
-          zone={zone}
-          marker={lastFix && { ...lastFix, ...markerColors(colors, { isStale }) }}
-          look={mapLook}
-          onUserMove={() => setFrame(null)}
-          onPickCentre={disabled ? undefined : moveCentre}
-        />
-      </View>
+      <MapBox
+        style={styles.map}
+        frame={frame}
+        zone={zone}
+        fix={lastFix}
+        isStale={isStale}
+        onUserMove={() => setFrame(null)}
+        onPickCentre={disabled ? undefined : moveCentre}
+      />
       {lastFix && <StaleNotice isBanner beacon={beacon} />}
       {zone && lastFix && isOutsideZone(zone, lastFix) && (
         <Notice
@@ -94,8 +89,8 @@ export default function ZoneEditor({ beacon, settings, disabled, onChange }) {
   )
 }
 
-function stylesFor({ colors, grid }) {
+function stylesFor({ grid }) {
   return {
-    map: { height: grid(36), backgroundColor: colors.tonal }
+    map: { height: grid(36) }
   }
 }

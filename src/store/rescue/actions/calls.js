@@ -2,7 +2,7 @@ import { EUROPEAN_EMERGENCY_NUMBER } from '../../../../rules/emergencyNumbers'
 import { selectServerTime, tick } from '../../time'
 import {
   dialerFailed,
-  dialerRequested,
+  dialerFailureCleared,
   handoffRecorded,
   operatorWordsRequested
 } from '../rescueSlice'
@@ -31,6 +31,6 @@ export function callEuropeanEmergency(alertId) {
 export function dial(number) {
   return (dispatch, getState, { dialer }) => {
     dialer.open(number).catch(() => dispatch(dialerFailed(number)))
-    dispatch(dialerRequested())
+    dispatch(dialerFailureCleared())
   }
 }
