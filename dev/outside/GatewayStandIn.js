@@ -30,8 +30,12 @@ export class GatewayStandIn extends EventEmitter {
     return this.received.splice(0)
   }
 
+  answerHanging(outcome) {
+    for (const resolve of this.#hanging.splice(0)) resolve(outcome)
+  }
+
   reset() {
-    for (const resolve of this.#hanging.splice(0)) resolve('fail')
+    this.answerHanging('fail')
     this.mode = 'ok'
     this.attempts = []
     this.received = []

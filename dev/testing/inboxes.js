@@ -22,10 +22,9 @@ export function watchInboxes(server) {
 
   function hasUnconfirmedPush() {
     return server.context.db.row(
-      `SELECT deliveries.id
+      `SELECT id
        FROM deliveries
-       JOIN memberships ON memberships.id = membership_id
-       WHERE channel = 'push' AND deliveries.status = 'sending' AND user_id = ANY ($1)`,
+       WHERE channel = 'push' AND status = 'sending' AND user_id = ANY ($1)`,
       [watched.map(({ account }) => account.id)]
     )
   }

@@ -9,6 +9,7 @@ export async function spawnServer(settings, nodeArguments = ['server/main.js']) 
     stdio: ['ignore', 'pipe', 'inherit']
   })
   const exit = once(child, 'exit')
+  process.once('exit', () => child.kill('SIGKILL'))
 
   const url = await new Promise((resolve, reject) => {
     createInterface(child.stdout).on('line', line => {

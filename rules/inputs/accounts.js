@@ -32,7 +32,7 @@ const profileInput = z
       .nullable()
       .transform(text => text || null),
     language: z.enum(LANGUAGES),
-    timeZone: z.string().refine(isTimeZone)
+    timeZone: z.string().transform(standardTimeZone).refine(Boolean)
   })
   .partial()
 
@@ -42,11 +42,10 @@ export function parseProfileChanges(input) {
   return { ...changes, phoneE164: toE164(changes.phoneE164, country) }
 }
 
-function isTimeZone(timeZone) {
+function standardTimeZone(timeZone) {
   try {
-    new Intl.DateTimeFormat('en', { timeZone })
-    return true
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone
   } catch {
-    return false
+    return null
   }
 }

@@ -39,9 +39,18 @@ export function inTransaction(context, work) {
   return context.db.transaction(db => work({ ...context, db }))
 }
 
+// A named statement is planned once per connection. Our SQL texts are constants, so these stay few.
+// A text without values is left unnamed, because it may hold several statements.
+const statementNames = new Map()
+
+function statementName(text) {
+  if (!statementNames.has(text)) statementNames.set(text, `statement${statementNames.size}`)
+  return statementNames.get(text)
+}
+
 function queriesOn(connection) {
   function query(text, values) {
-    return connection.query(text, values)
+    return connection.query({ name: values && statementName(text), text, values })
   }
 
   async function rows(text, values) {

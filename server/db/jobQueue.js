@@ -33,7 +33,8 @@ export async function openJobQueue({ db, signals, log }, queueNames) {
     async add(transaction, jobs) {
       if (jobs.length === 0) return
       await boss.insert(jobs.map(toBossJob), { db: forBoss(transaction) })
-      await sendSignal(transaction, 'jobs', [...new Set(jobs.map(job => job.queue))])
+      const dueQueues = new Set(jobs.filter(job => !job.delayMs).map(job => job.queue))
+      if (dueQueues.size > 0) await sendSignal(transaction, 'jobs', [...dueQueues])
     },
 
     work(queue, handle) {

@@ -3,11 +3,12 @@ const TICK_MS = 500
 
 /**
  * Runs one queue's jobs. pg-boss's own worker only polls, which would add up to half a second to
- * every alert; this one also wakes at a signal and whenever a job ends.
+ * every alert; this one also wakes at a signal and when a slot frees up for a waiting job.
  */
 export function startWorker({ boss, queue, handle, log }) {
   const running = new Set()
   let isStopping = false
+  let mayHaveMore = false
   let wake
 
   async function attempt(job) {
@@ -25,7 +26,7 @@ export function startWorker({ boss, queue, handle, log }) {
       .catch(error => log.error({ queue, jobId: job.id, err: error }, 'Job left to expire'))
       .finally(() => {
         running.delete(task)
-        wake()
+        if (mayHaveMore) wake()
       })
     running.add(task)
   }
@@ -35,7 +36,9 @@ export function startWorker({ boss, queue, handle, log }) {
       // Made before the fetch, so that a wake-up during the fetch is not lost.
       const woken = new Promise(resolve => (wake = resolve))
       const batchSize = JOBS_AT_ONCE - running.size
+      // While the database is away, pg-boss's fetch gives no jobs rather than an error.
       const jobs = batchSize > 0 ? await boss.fetch(queue, { batchSize, priority: false }) : []
+      mayHaveMore = jobs.length === batchSize
       jobs.forEach(start)
       await woken
     }

@@ -4,8 +4,7 @@ import { findSession } from '../accounts/sessions.js'
 import { openPushSocket } from '../gateways/pushSocket.js'
 import { selectActiveUsers } from '../people/queries.js'
 import { writePush } from './messages/push.js'
-import { confirmPush, selectUnconfirmedPushes } from './queries.js'
-import { CLOSING_NOTICE_LIFE_MS } from './sendDelivery.js'
+import { confirmPush, selectMessage, selectUnexpiredPushes } from './queries.js'
 
 const RETRY_MS = 5 * SECOND_MS
 
@@ -21,30 +20,36 @@ export function startPushing(context, { httpServer, signals }) {
     httpServer,
     log,
     findSession: token => findSession(context, token),
-    onConnect: phone => sendUnconfirmed([phone]),
+    onConnect: phone => sendUnconfirmed([userIdOf(phone)]),
     onConfirm: ({ session }, deliveryId) => confirmPush(db, { deliveryId, session })
   })
 
-  /** A phone that has no push coming gets `otherwise`, if that is given. */
-  async function sendUnconfirmed(phones, otherwise) {
-    if (phones.length === 0) return
-    const now = context.now()
-    const pushes = await selectUnconfirmedPushes(db, {
-      sessionIds: phones.map(phone => phone.session.id),
-      closedSince: new Date(now - CLOSING_NOTICE_LIFE_MS)
-    })
+  /** Resolves with the phones that were sent something. */
+  async function sendUnconfirmed(userIds) {
+    const reached = new Set()
+    if (userIds.length === 0) return reached
 
-    for (const phone of phones) {
-      const own = pushes.filter(push => push.sessionId === phone.session.id)
-      for (const push of own) phone.send(writePush(push, now))
-      if (own.length === 0 && otherwise) phone.send(otherwise)
+    for (const push of await selectUnexpiredPushes(db, { userIds, now: context.now() })) {
+      const phones = socket
+        .phonesOf(push.userId)
+        .filter(({ session }) => !push.confirmedBy.includes(session.id))
+      const message = phones.length > 0 && (await selectMessage(db, push.id))
+      if (!message) continue
+
+      for (const phone of phones) {
+        phone.send(writePush(message, context.now()))
+        reached.add(phone)
+      }
     }
+    return reached
   }
 
   async function passOnNews(alert) {
     const members = await selectActiveUsers(db, alert.beaconId)
     const phones = members.flatMap(({ userId }) => socket.phonesOf(userId))
-    await sendUnconfirmed(phones, { ...alert, event: 'updated' })
+    const reached = await sendUnconfirmed(phones.map(userIdOf))
+    for (const phone of phones.filter(each => !reached.has(each)))
+      phone.send({ ...alert, event: 'updated' })
   }
 
   async function dropSignedOut(phones) {
@@ -59,7 +64,7 @@ export function startPushing(context, { httpServer, signals }) {
 
   async function sweep() {
     await dropSignedOut(socket.allPhones())
-    await sendUnconfirmed(socket.allPhones())
+    await sendUnconfirmed(socket.allPhones().map(userIdOf))
   }
 
   signals.on('alert', alert => passOnNews(alert).catch(logFailure))
@@ -72,4 +77,8 @@ export function startPushing(context, { httpServer, signals }) {
       socket.close()
     }
   }
+}
+
+function userIdOf(phone) {
+  return phone.session.userId
 }

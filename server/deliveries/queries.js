@@ -29,63 +29,55 @@ export function upsertChannelPref(db, membershipId, { alertType, email, sms, pus
   )
 }
 
-export function insertDeliveries(db, { alertId, occasion, pressedAt, recipients, now }) {
+export function insertDeliveries(
+  db,
+  { alertId, occasion, pressedAt, expiresAt = 'infinity', recipients, now }
+) {
   return db.rows(
-    `INSERT INTO deliveries (alert_id, occasion, pressed_at, queued_at, membership_id, channel)
-     SELECT $1, $2, $3, $4, "membershipId", channel
-     FROM json_to_recordset($5) AS recipient ("membershipId" uuid, channel text)
+    `INSERT INTO deliveries (alert_id, occasion, pressed_at, queued_at, expires_at,
+                             membership_id, user_id, channel)
+     SELECT $1, $2, $3, $4, $5, "membershipId", "userId", channel
+     FROM json_to_recordset($6) AS recipient ("membershipId" uuid, "userId" uuid, channel text)
      RETURNING id, channel`,
-    [alertId, occasion, pressedAt, now, JSON.stringify(recipients)]
+    [alertId, occasion, pressedAt, now, expiresAt, JSON.stringify(recipients)]
   )
 }
 
-// What a message says, as of now.
-const MESSAGE_COLUMNS = `
-  deliveries.id AS "deliveryId", channel, occasion, queued_at AS "queuedAt",
-  referent.email, referent.phone_e164 AS "phoneE164", referent.language,
-  referent.time_zone AS "timeZone", pressed_at AS "pressedAt",
-  alerts.id AS "alertId", type, started_at AS "startedAt", close_reason AS "closeReason",
-  beacons.id AS "beaconId", reported_interval_min AS "intervalMin",
-  coalesce(wearer.display_name, beacons.name) AS name, wearer.gear_note AS "gearNote",
-  fix_at AS "fixAt", lat, lon,
-  ARRAY(SELECT type::text
-        FROM alerts
-        WHERE beacon_id = beacons.id AND state <> 'closed'
-        ORDER BY started_at) AS "openTypes"`
-
-const MESSAGE_TABLES = `
-  deliveries
-  JOIN memberships ON memberships.id = membership_id
-  JOIN users AS referent ON referent.id = memberships.user_id
-  JOIN alerts ON alerts.id = alert_id
-  JOIN beacons ON beacons.id = alerts.beacon_id
-  LEFT JOIN fixes ON fixes.beacon_id = beacons.id AND fix_at = last_fix_at
-  LEFT JOIN memberships AS wearing
-    ON wearing.beacon_id = beacons.id AND wearing.role = 'wearer' AND wearing.status = 'active'
-  LEFT JOIN users AS wearer ON wearer.id = wearing.user_id`
-
-export function selectUnsentMessage(db, deliveryId) {
+/** What a message says as of now, and to whom. Null once its referent has been removed. */
+export function selectMessage(db, deliveryId) {
   return db.row(
-    `SELECT ${MESSAGE_COLUMNS}
-     FROM ${MESSAGE_TABLES}
-     WHERE deliveries.id = $1 AND deliveries.status = 'sending'`,
+    `SELECT deliveries.id AS "deliveryId", channel, occasion, deliveries.status,
+            queued_at AS "queuedAt", expires_at AS "expiresAt", pressed_at AS "pressedAt",
+            referent.email, referent.phone_e164 AS "phoneE164", referent.language,
+            referent.time_zone AS "timeZone",
+            alerts.id AS "alertId", type, started_at AS "startedAt", close_reason AS "closeReason",
+            beacons.id AS "beaconId", reported_interval_min AS "intervalMin",
+            coalesce(wearer.display_name, beacons.name) AS name, wearer.gear_note AS "gearNote",
+            fix_at AS "fixAt", lat, lon,
+            ARRAY(SELECT type::text
+                  FROM alerts
+                  WHERE beacon_id = beacons.id AND state <> 'closed'
+                  ORDER BY started_at) AS "openTypes"
+     FROM deliveries
+     JOIN users AS referent ON referent.id = deliveries.user_id
+     JOIN alerts ON alerts.id = alert_id
+     JOIN beacons ON beacons.id = alerts.beacon_id
+     LEFT JOIN fixes ON fixes.beacon_id = beacons.id AND fix_at = last_fix_at
+     LEFT JOIN memberships AS wearing
+       ON wearing.beacon_id = beacons.id AND wearing.role = 'wearer' AND wearing.status = 'active'
+     LEFT JOIN users AS wearer ON wearer.id = wearing.user_id
+     WHERE deliveries.id = $1`,
     [deliveryId]
   )
 }
 
-/** For each session, the pushes about open alerts and the recent closing notices that it has not confirmed. */
-export function selectUnconfirmedPushes(db, { sessionIds, closedSince }) {
+export function selectUnexpiredPushes(db, { userIds, now }) {
   return db.rows(
-    `SELECT sessions.id AS "sessionId", ${MESSAGE_COLUMNS}
-     FROM ${MESSAGE_TABLES}
-     JOIN sessions ON sessions.user_id = referent.id
-     WHERE sessions.id = ANY ($1) AND channel = 'push'
-       AND (alerts.state <> 'closed' OR (occasion = 'closed' AND queued_at > $2))
-       AND NOT EXISTS (SELECT
-                       FROM push_confirmations
-                       WHERE delivery_id = deliveries.id AND session_id = sessions.id)
-     ORDER BY deliveries.number`,
-    [sessionIds, closedSince]
+    `SELECT id, user_id AS "userId", confirmed_by AS "confirmedBy"
+     FROM deliveries
+     WHERE user_id = ANY ($1) AND channel = 'push' AND expires_at > $2
+     ORDER BY number`,
+    [userIds, now]
   )
 }
 
@@ -96,35 +88,27 @@ export function updateStatus(db, { deliveryId, status }) {
 /** Does nothing for a delivery that is not a push to this session's user. */
 export function confirmPush(db, { deliveryId, session }) {
   return db.rows(
-    `WITH delivery AS (
-       UPDATE deliveries
-       SET status = 'delivered'
-       WHERE id = $1 AND channel = 'push'
-         AND membership_id IN (SELECT id FROM memberships WHERE user_id = $2)
-       RETURNING id
-     )
-     INSERT INTO push_confirmations (delivery_id, session_id)
-     SELECT id, $3 FROM delivery
-     ON CONFLICT DO NOTHING`,
+    `UPDATE deliveries
+     SET status = 'delivered', confirmed_by = array_append(confirmed_by, $3::uuid)
+     WHERE id = $1 AND channel = 'push' AND user_id = $2 AND $3 <> ALL (confirmed_by)`,
     [deliveryId, session.userId, session.id]
   )
 }
 
-export function dropUnsent(db, alertId) {
+export function expireDeliveries(db, { alertId, now }) {
   return db.rows(
     `UPDATE deliveries
-     SET status = 'dropped'
-     WHERE alert_id = $1 AND status = 'sending'`,
-    [alertId]
+     SET expires_at = $2, status = CASE status WHEN 'sending' THEN 'dropped' ELSE status END
+     WHERE alert_id = $1`,
+    [alertId, now]
   )
 }
 
 export function selectDeliveries(db, alertId) {
   return db.rows(
     `SELECT deliveries.id, user_id AS "userId", display_name AS "displayName", channel, occasion,
-            deliveries.status, queued_at AS "queuedAt"
+            status, queued_at AS "queuedAt"
      FROM deliveries
-     JOIN memberships ON memberships.id = membership_id
      JOIN users ON users.id = user_id
      WHERE alert_id = $1
      ORDER BY number`,

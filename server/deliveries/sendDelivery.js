@@ -1,15 +1,11 @@
-import { HOUR_MS } from '../../rules/time.js'
 import { writeMail } from './messages/mail.js'
 import { writeSms } from './messages/sms.js'
-import { selectUnsentMessage, updateStatus } from './queries.js'
-
-/** Other messages are tried for as long as their alert is open. This one comes after. */
-export const CLOSING_NOTICE_LIFE_MS = HOUR_MS
+import { selectMessage, updateStatus } from './queries.js'
 
 /** Sends an SMS or an e-mail. It is written anew at each attempt, so a retry has the newest position. */
 export async function sendDelivery(context, { deliveryId }) {
-  const message = await selectUnsentMessage(context.db, deliveryId)
-  if (!message) return
+  const message = await selectMessage(context.db, deliveryId)
+  if (message?.status !== 'sending') return
 
   const status = await attempt(context, message)
   await updateStatus(context.db, { deliveryId, status })
@@ -20,8 +16,7 @@ async function attempt(context, message) {
   const now = context.now()
   const isSms = message.channel === 'sms'
   const to = isSms ? message.phoneE164 : message.email
-  const isTooLate = message.occasion === 'closed' && now - message.queuedAt > CLOSING_NOTICE_LIFE_MS
-  if (!to || isTooLate) return 'failed'
+  if (!to || now > message.expiresAt) return 'failed'
 
   try {
     if (isSms) await gateways.sms.send({ to, text: writeSms(message, now) })

@@ -1,15 +1,16 @@
 import { enabledChannels } from '../../rules/channels.js'
-import { MINUTE_MS, SECOND_MS } from '../../rules/time.js'
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../rules/time.js'
 import { selectOpenAlerts } from '../alerts/queries.js'
 import { signalAlert } from '../alerts/signalAlert.js'
 import { lockBeacon } from '../beacons/queries.js'
 import { inTransaction } from '../db/database.js'
-import { dropUnsent, insertDeliveries, selectDeliveries } from './queries.js'
+import { expireDeliveries, insertDeliveries, selectDeliveries } from './queries.js'
 import { readReferents } from './referents.js'
 
 // Who is told what, and when. Deliveries are queued in the transaction that holds the beacon's lock.
 
 const REMINDER_DELAYS_MS = [2 * MINUTE_MS, 5 * MINUTE_MS]
+const CLOSING_NOTICE_LIFE_MS = HOUR_MS
 
 // For how long a message, by its status, spares its referent the news of a further press.
 const QUIET_MS = {
@@ -63,8 +64,9 @@ export async function tellOfClosing(tx, alert) {
     return enabledChannels(prefs, wasToldOfPress ? 'manual' : alert.type)
   }
 
-  await dropUnsent(tx.db, alert.id)
-  await queueDeliveries(tx, alert, { occasion: 'closed', channelsOf })
+  const expiresAt = new Date(alert.closedAt.getTime() + CLOSING_NOTICE_LIFE_MS)
+  await expireDeliveries(tx.db, { alertId: alert.id, now: alert.closedAt })
+  await queueDeliveries(tx, alert, { occasion: 'closed', expiresAt, channelsOf })
 }
 
 async function queueDeliveries(
@@ -73,8 +75,8 @@ async function queueDeliveries(
   { channelsOf = ({ prefs }) => enabledChannels(prefs, alert.type), ...message }
 ) {
   const referents = await readReferents(tx.db, [alert.beaconId])
-  const recipients = referents.flatMap(referent =>
-    channelsOf(referent).map(channel => ({ membershipId: referent.membershipId, channel }))
+  const recipients = referents.flatMap(({ membershipId, userId, prefs }) =>
+    channelsOf({ userId, prefs }).map(channel => ({ membershipId, userId, channel }))
   )
   const deliveries = await insertDeliveries(tx.db, {
     ...message,

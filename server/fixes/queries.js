@@ -3,24 +3,29 @@ const FIX_COLUMNS = `
   fix_at AS "fixAt", received_at AS "receivedAt", transport, fixes.battery_pct AS "batteryPct", moving`
 
 /**
- * Locks the beacon and returns what a report is judged against. The settings are locked too,
- * because after waiting for a lock PostgreSQL reads again only the rows that it locks.
+ * Locks the beacons, always in the same order so that two callers cannot deadlock, and returns what
+ * a report is judged against. The settings are locked too, because after waiting for a lock
+ * PostgreSQL reads again only the rows that it locks.
  */
-export async function lockReportingBeacon(db, number) {
-  const row = await db.row(
-    `SELECT id, sealed_key, owner_id, erased_at, last_sequence, powered_on, battery_pct,
+export async function lockReportingBeacons(db, numbers) {
+  const rows = await db.rows(
+    `SELECT id, number, sealed_key, owner_id, erased_at, last_sequence, powered_on, battery_pct,
             reported_interval_min, applied_version, last_fix_at, version, gps_interval_min,
             immobility_enabled, zone_enabled, zone_lat, zone_lon, zone_radius_m
      FROM beacons
      JOIN beacon_settings ON beacon_id = id
-     WHERE number = $1
+     WHERE number = ANY ($1)
+     ORDER BY id
      FOR NO KEY UPDATE`,
-    [number]
+    [numbers]
   )
-  if (!row) return null
+  return rows.map(toReportingBeacon)
+}
 
+function toReportingBeacon(row) {
   return {
     id: row.id,
+    number: row.number,
     sealedKey: row.sealed_key,
     isLinked: row.owner_id !== null,
     status: {
@@ -44,36 +49,37 @@ export async function lockReportingBeacon(db, number) {
   }
 }
 
-/** One statement, because the speed of ingest follows its round trips. A fix's first copy stands. */
-export function storeReport(db, { beaconId, status, fixes, transport, now }) {
-  return db.row(
+/**
+ * Stores the fixes, of which the first copy stands, and each beacon's status. It is one statement
+ * that also tells which beacons are in alert, because the speed of ingest follows its round trips.
+ */
+export function storeReports(db, { fixes, beacons, now }) {
+  const statuses = beacons.map(({ id, status }) => ({ id, ...status }))
+  return db.rows(
     `WITH stored_fixes AS (
        INSERT INTO fixes (beacon_id, transport, received_at,
                           fix_at, lat, lon, accuracy_m, battery_pct, moving)
-       SELECT $1, $2, $3, "fixAt", lat, lon, "accuracyM", "batteryPct", moving
-       FROM json_to_recordset($4) AS fix ("fixAt" timestamptz, lat float8, lon float8,
-                                          "accuracyM" int, "batteryPct" int, moving boolean)
+       SELECT "beaconId", transport, $3, "fixAt", lat, lon, "accuracyM", "batteryPct", moving
+       FROM json_to_recordset($1) AS fix (
+         "beaconId" uuid, transport text, "fixAt" timestamptz, lat float8, lon float8,
+         "accuracyM" int, "batteryPct" int, moving boolean
+       )
        ON CONFLICT (beacon_id, fix_at) DO NOTHING
      )
      UPDATE beacons
-     SET last_sequence = $5, powered_on = $6, battery_pct = $7, reported_interval_min = $8,
-         applied_version = $9, last_fix_at = $10
-     WHERE id = $1
-     RETURNING EXISTS (
-       SELECT FROM alerts WHERE beacon_id = $1 AND state <> 'closed'
+     SET last_sequence = "lastSequence", powered_on = "poweredOn", battery_pct = "batteryPct",
+         reported_interval_min = "reportedIntervalMin", applied_version = "appliedVersion",
+         last_fix_at = "lastFixAt"
+     FROM json_to_recordset($2) AS status (
+       id uuid, "lastSequence" bigint, "poweredOn" boolean, "batteryPct" int,
+       "reportedIntervalMin" int, "appliedVersion" int, "lastFixAt" timestamptz
+     )
+     -- The planner cannot count JSON rows. Without the list of ids it would read every beacon.
+     WHERE beacons.id = status.id AND beacons.id = ANY ($4)
+     RETURNING beacons.id, EXISTS (
+       SELECT FROM alerts WHERE beacon_id = beacons.id AND state <> 'closed'
      ) AS "hasOpenAlert"`,
-    [
-      beaconId,
-      transport,
-      now,
-      JSON.stringify(fixes),
-      status.lastSequence,
-      status.poweredOn,
-      status.batteryPct,
-      status.reportedIntervalMin,
-      status.appliedVersion,
-      status.lastFixAt
-    ]
+    [JSON.stringify(fixes), JSON.stringify(statuses), now, beacons.map(({ id }) => id)]
   )
 }
 

@@ -41,8 +41,15 @@ export function sentencesOf(message, now) {
   return { t, headline, position, stillOpen, call }
 }
 
+// Making a formatter costs more than all the rest of a message.
+const formattersByZone = new Map()
+
 // Both languages write 06/01 and 14:26.
 function readClock(time, timeZone) {
-  const [fullDate, fullTime] = time.toLocaleString('en-GB', { timeZone }).split(', ')
-  return { date: fullDate.slice(0, '06/01'.length), clockTime: fullTime.slice(0, '14:26'.length) }
+  if (!formattersByZone.has(timeZone)) {
+    const fields = { day: '2-digit', month: '2-digit', hour: '2-digit', minute: '2-digit' }
+    formattersByZone.set(timeZone, new Intl.DateTimeFormat('en-GB', { ...fields, timeZone }))
+  }
+  const [date, clockTime] = formattersByZone.get(timeZone).format(time).split(', ')
+  return { date, clockTime }
 }
