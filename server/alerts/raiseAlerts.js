@@ -29,7 +29,7 @@ export async function raiseAlerts(tx, beaconId, verdict) {
   if (hasNewLastFix) {
     for (const alert of openAlerts) await passOnFix(tx, alert, isPositionFresh)
   }
-  if (hasNews && openAlerts.length > 0) await updateCase(tx, beaconId)
+  if (hasNews && openAlerts.some(alert => alert.caseId)) await updateCase(tx, beaconId)
 }
 
 async function claimCauses(tx, beaconId, { alarm, firstFixOutsideZone, status }) {

@@ -4,7 +4,7 @@ import { findSession } from '../accounts/sessions.js'
 import { openPushSocket } from '../gateways/pushSocket.js'
 import { selectActiveUsers } from '../people/queries.js'
 import { writePush } from './messages/push.js'
-import { confirmPush, selectMessage, selectUnexpiredPushes } from './queries.js'
+import { confirmPush, selectMessage, selectUnconfirmedPushes } from './queries.js'
 
 const RETRY_MS = 5 * SECOND_MS
 
@@ -20,36 +20,29 @@ export function startPushing(context, { httpServer, signals }) {
     httpServer,
     log,
     findSession: token => findSession(context, token),
-    onConnect: phone => sendUnconfirmed([userIdOf(phone)]),
+    onConnect: phone => sendUnconfirmed([phone]),
     onConfirm: ({ session }, deliveryId) => confirmPush(db, { deliveryId, session })
   })
 
-  /** Resolves with the phones that were sent something. */
-  async function sendUnconfirmed(userIds) {
-    const reached = new Set()
-    if (userIds.length === 0) return reached
+  /** Resolves with the phones that had a push coming. */
+  async function sendUnconfirmed(phones) {
+    if (phones.length === 0) return []
+    const sessions = phones.map(phone => phone.session)
+    const pushes = await selectUnconfirmedPushes(db, { sessions, now: context.now() })
 
-    for (const push of await selectUnexpiredPushes(db, { userIds, now: context.now() })) {
-      const phones = socket
-        .phonesOf(push.userId)
-        .filter(({ session }) => !push.confirmedBy.includes(session.id))
-      const message = phones.length > 0 && (await selectMessage(db, push.id))
-      if (!message) continue
-
-      for (const phone of phones) {
-        phone.send(writePush(message, context.now()))
-        reached.add(phone)
-      }
+    for (const { deliveryId, sessionIndex } of pushes) {
+      const message = await selectMessage(db, deliveryId)
+      if (message) phones[sessionIndex].send(writePush(message, context.now()))
     }
-    return reached
+    return pushes.map(({ sessionIndex }) => phones[sessionIndex])
   }
 
   async function passOnNews(alert) {
     const members = await selectActiveUsers(db, alert.beaconId)
     const phones = members.flatMap(({ userId }) => socket.phonesOf(userId))
-    const reached = await sendUnconfirmed(phones.map(userIdOf))
-    for (const phone of phones.filter(each => !reached.has(each)))
-      phone.send({ ...alert, event: 'updated' })
+    const rung = await sendUnconfirmed(phones)
+    const others = phones.filter(phone => !rung.includes(phone))
+    for (const phone of others) phone.send({ ...alert, event: 'updated' })
   }
 
   async function dropSignedOut(phones) {
@@ -64,7 +57,7 @@ export function startPushing(context, { httpServer, signals }) {
 
   async function sweep() {
     await dropSignedOut(socket.allPhones())
-    await sendUnconfirmed(socket.allPhones().map(userIdOf))
+    await sendUnconfirmed(socket.allPhones())
   }
 
   signals.on('alert', alert => passOnNews(alert).catch(logFailure))
@@ -77,8 +70,4 @@ export function startPushing(context, { httpServer, signals }) {
       socket.close()
     }
   }
-}
-
-function userIdOf(phone) {
-  return phone.session.userId
 }

@@ -71,13 +71,15 @@ export function selectMessage(db, deliveryId) {
   )
 }
 
-export function selectUnexpiredPushes(db, { userIds, now }) {
+/** The pushes that each of these sessions has yet to confirm, with its index in the list. */
+export function selectUnconfirmedPushes(db, { sessions, now }) {
   return db.rows(
-    `SELECT id, user_id AS "userId", confirmed_by AS "confirmedBy"
-     FROM deliveries
-     WHERE user_id = ANY ($1) AND channel = 'push' AND expires_at > $2
+    `SELECT deliveries.id AS "deliveryId", ordinality - 1 AS "sessionIndex"
+     FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS session (id, user_id)
+     JOIN deliveries USING (user_id)
+     WHERE channel = 'push' AND expires_at > $3 AND session.id <> ALL (confirmed_by)
      ORDER BY number`,
-    [userIds, now]
+    [sessions.map(({ id }) => id), sessions.map(({ userId }) => userId), now]
   )
 }
 
