@@ -46,7 +46,7 @@ export async function seedBeacon(context, { number, name, owner, settings, ...pe
   return { ...beacon, id }
 }
 
-export async function seedSettings({ db }, beaconId, changes) {
+async function seedSettings({ db }, beaconId, changes) {
   const settings = { ...DEFAULT_SETTINGS, ...changes }
   await db.rows(
     `UPDATE beacon_settings

@@ -25,8 +25,9 @@ export function closeReasonsFor(roles) {
 }
 
 export function checkMayAcknowledge(roles) {
-  if (!roles.includes('referent'))
+  if (!roles.includes('referent')) {
     throw new Refusal(403, 'Only a referent can acknowledge an alert')
+  }
 }
 
 export function checkMayClose(roles, reason) {

@@ -33,6 +33,7 @@ export function countAlertedReferents(referents, wearer) {
 }
 
 export function checkHasChannels(roles) {
-  if (!roles.includes('referent'))
+  if (!roles.includes('referent')) {
     throw new Refusal(403, 'Only a referent has notification channels')
+  }
 }

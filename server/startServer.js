@@ -29,7 +29,7 @@ const JOB_HANDLERS = {
 export async function startServer({ config, log, now = () => new Date() }) {
   await migrate(config.DATABASE_URL)
 
-  // Jobs have a pool of their own, so that a flood of requests cannot delay an alert's messages.
+  // Jobs have a pool of their own, so that requests cannot leave an alert without a connection.
   const db = openDatabase(config.DATABASE_URL, log)
   const jobDb = openDatabase(config.DATABASE_URL, log)
   const signals = await listenForSignals(config.DATABASE_URL, log)
@@ -62,6 +62,10 @@ export async function startServer({ config, log, now = () => new Date() }) {
   /** Finishes the work in hand. */
   async function stop() {
     pushing.stop()
+    // A proxy's keep-alive connections would otherwise go on bringing requests.
+    httpServer.prependListener('request', (request, response) =>
+      response.setHeader('Connection', 'close')
+    )
     await once(httpServer.close(), 'close')
     await jobs.stop()
     context.gateways.mail.close()

@@ -32,8 +32,9 @@ export async function startFakeServer() {
 
   const app = express()
   app.use(express.json(), express.raw(), answerAsSet)
-  for (const routes of [accountRoutes, beaconRoutes, peopleRoutes, alertRoutes])
+  for (const routes of [accountRoutes, beaconRoutes, peopleRoutes, alertRoutes]) {
     app.use(routes(records, now))
+  }
   app.use((request, response) => response.status(404).json({ message: 'Unknown route' }))
   app.use(answerRefusal)
   const { url, stop } = await listen(app)

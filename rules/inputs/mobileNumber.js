@@ -29,8 +29,9 @@ export function toE164(text, country) {
     const problem = PROBLEMS[validatePhoneNumberLength(text, home)]
     refuse(problem ?? 'This number does not exist. Check it, or start with + and the country code')
   }
-  if (!TAKES_SMS.includes(number.getType()))
+  if (!TAKES_SMS.includes(number.getType())) {
     refuse('This is not a mobile number, so it cannot get SMS')
+  }
   return number.number
 }
 

@@ -14,7 +14,8 @@ const windowInput = z.object({ since: isoTime.optional(), until: isoTime.optiona
 export function parseTimeWindow(query, now) {
   const { since = new Date(now - DAY_MS), until = null } = parseInput(windowInput, query)
   if (until !== null && until < since) throw new Refusal(400, 'The period ends before it starts')
-  if ((until ?? now) - since > LONGEST_WINDOW_MS)
+  if ((until ?? now) - since > LONGEST_WINDOW_MS) {
     throw new Refusal(400, 'Maximum 31 days at a time')
+  }
   return { since, until }
 }

@@ -7,7 +7,8 @@ export async function renewSubscription({ db, now }, typedSerial) {
   if (!beacon) throw new Error(`No beacon has the serial ${typedSerial}`)
 
   const renewed = await addSubscriptionYear(db, { beaconId: beacon.id, now: now() })
-  if (!renewed)
+  if (!renewed) {
     throw new Error(`${parsed.serial} was never linked, so its first year has not begun`)
+  }
   return renewed
 }

@@ -47,10 +47,8 @@ export function startPushing(context, { httpServer, signals }) {
 
   async function dropSignedOut(phones) {
     if (phones.length === 0) return
-    const live = await selectLiveSessions(
-      db,
-      phones.map(phone => phone.session.id)
-    )
+    const sessionIds = phones.map(phone => phone.session.id)
+    const live = await selectLiveSessions(db, sessionIds)
     const liveIds = new Set(live.map(session => session.id))
     for (const phone of phones.filter(({ session }) => !liveIds.has(session.id))) phone.signOut()
   }

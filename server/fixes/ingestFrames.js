@@ -17,10 +17,8 @@ export function ingestFrames(context, arrivals) {
     const decoded = arrivals.map(arrival => decode(tx, beacons, arrival))
 
     const authentic = decoded.filter(Boolean)
-    await actOnReports(
-      tx,
-      authentic.filter(({ beacon }) => beacon.isLinked)
-    )
+    const fromLinkedBeacons = authentic.filter(({ beacon }) => beacon.isLinked)
+    await actOnReports(tx, fromLinkedBeacons)
     for (const { beacon, report } of authentic.filter(needsAnswerBySms)) {
       await queueCommandBySms(tx, { beaconId: beacon.id, ackSequence: report.sequence })
     }
@@ -60,8 +58,9 @@ async function actOnReports(tx, arrivals) {
 
   for (const { beaconId, verdict } of verdicts) {
     const { hasOpenAlert } = stored.find(({ id }) => id === beaconId)
-    if (hasOpenAlert || verdict.alarm || verdict.firstFixOutsideZone)
+    if (hasOpenAlert || verdict.alarm || verdict.firstFixOutsideZone) {
       await raiseAlerts(tx, beaconId, verdict)
+    }
   }
 }
 

@@ -24,8 +24,9 @@ export function removeMember(context, caller, membershipId) {
     const member = members.find(({ id }) => id === membershipId)
     if (!member) throw new Refusal(404, 'Member not found')
     if (member.userId !== caller.userId) checkIsOwner(beacon.roles)
-    if (member.role === 'owner')
+    if (member.role === 'owner') {
       throw new Refusal(409, 'An owner must transfer or unlink the beacon')
+    }
 
     if (isActiveWearer(member)) await eraseTrack(tx, beacon)
     await deleteMembership(tx.db, membershipId)

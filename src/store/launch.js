@@ -19,8 +19,9 @@ export function launch() {
 
     // Only an answer from the server clears Offline, so a network that comes back is put to the test.
     function handleNetwork(isConnected) {
-      dispatch(isConnected ? refreshAll() : connectionLost())
-      if (isConnected) dispatch(retryHandoffs())
+      if (!isConnected) return dispatch(connectionLost())
+      dispatch(refreshAll())
+      dispatch(retryHandoffs())
     }
 
     handleAppState(appState.isInForeground())

@@ -14,8 +14,9 @@ export function clockTime(time) {
 }
 
 export function durationWords(t, durationMs) {
-  if (durationMs < MINUTE_MS)
+  if (durationMs < MINUTE_MS) {
     return t('time.seconds', { seconds: Math.round(durationMs / SECOND_MS) })
+  }
 
   const hours = Math.floor(durationMs / HOUR_MS)
   const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS)

@@ -9,8 +9,9 @@ const CALM_BLUE = '#0B4F6C'
 export function writeMail(message, now) {
   const { t, headline, position, stillOpen, call } = sentencesOf(message, now)
   const title = headline()
-  if (message.occasion === 'closed')
+  if (message.occasion === 'closed') {
     return layOut({ title, color: CALM_BLUE, lines: [stillOpen()] })
+  }
 
   const lines = [
     position(fix => formatPosition(fix).join(' ')),

@@ -16,10 +16,11 @@ export default function StateBadge({ beacon, isOnRed }) {
   if (beacon.state === 'alert') {
     return <Badge icon="alert" tone={isOnRed ? 'onAlert' : 'alert'} label={label} />
   }
-  if (hasLapsed)
+  if (hasLapsed) {
     return (
       <Badge icon="access-point-off" tone="warning" label={t('subscription.notTransmitting')} />
     )
+  }
   if (beacon.state === 'off') return <Badge icon="power" tone="muted" label={label} />
 
   const isFresh = beacon.lastFixAt !== null && !isStale && !isOffline

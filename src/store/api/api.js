@@ -3,7 +3,7 @@ import { createApi } from '@reduxjs/toolkit/query/react'
 import { sendWithRetries } from './actions/sendWithRetries'
 
 /** One tag for every read: only the screen in front is subscribed, so refreshing all is cheap. */
-export const SERVER_DATA = ['ServerData']
+const SERVER_DATA = ['ServerData']
 
 export const api = createApi({
   baseQuery: (request, { dispatch }) => dispatch(sendWithRetries(request)),

@@ -20,9 +20,9 @@ export function syncPush() {
     }
 
     const token = await push.register(bearer)
-    if (areAllowed)
+    if (areAllowed) {
       dispatch(sendWithRetries({ method: 'PUT', path: PATH, body: { token, platform } }))
-    else dispatch(sendWithRetries({ method: 'DELETE', path: PATH }))
+    } else dispatch(sendWithRetries({ method: 'DELETE', path: PATH }))
   }
 }
 
