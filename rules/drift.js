@@ -4,6 +4,9 @@ import { HOUR_MS, MINUTE_MS } from './time.js'
 const NAUTICAL_MILE_M = 1852
 const LONGEST_SPAN_MS = 45 * MINUTE_MS
 
+// Anything faster is a jump of the GPS.
+const FASTEST_KNOTS = 50
+
 /** Speed and heading between the two newest fixes, or null when they would mislead a rescuer. */
 export function measureDrift({ fixes, startedAt }) {
   // Earlier fixes show sailing, not drift.
@@ -14,9 +17,6 @@ export function measureDrift({ fixes, startedAt }) {
   const metres = distanceM(from, to)
   if (spanMs > LONGEST_SPAN_MS || metres <= from.accuracyM + to.accuracyM) return null
 
-  return {
-    knots: metres / NAUTICAL_MILE_M / (spanMs / HOUR_MS),
-    headingDeg: headingDeg(from, to),
-    spanMs
-  }
+  const knots = metres / NAUTICAL_MILE_M / (spanMs / HOUR_MS)
+  return knots > FASTEST_KNOTS ? null : { knots, headingDeg: headingDeg(from, to), spanMs }
 }

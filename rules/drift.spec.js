@@ -42,6 +42,13 @@ describe('drift', () => {
     )
   })
 
+  it('is left out when the GPS jumps', () => {
+    assert.equal(
+      driftSinceNoon(fixAt('12:00', ZONE_CENTRE), fixAt('12:05', northOfCentre(20000))),
+      null
+    )
+  })
+
   it('is left out for fixes closer than their accuracies added up', () => {
     const from = fixAt('12:00', { ...ZONE_CENTRE, accuracyM: 30 })
     const to = fixAt('12:05', { ...northOfCentre(49), accuracyM: 20 })

@@ -1,4 +1,4 @@
-const JOBS_AT_ONCE = 50
+export const JOBS_AT_ONCE = 32
 const TICK_MS = 500
 
 /**

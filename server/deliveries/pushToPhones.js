@@ -40,8 +40,8 @@ export function startPushing(context, { httpServer, signals }) {
   async function passOnNews(alert) {
     const members = await selectActiveUsers(db, alert.beaconId)
     const phones = members.flatMap(({ userId }) => socket.phonesOf(userId))
-    const rung = await sendUnconfirmed(phones)
-    const others = phones.filter(phone => !rung.includes(phone))
+    const withPush = await sendUnconfirmed(phones)
+    const others = phones.filter(phone => !withPush.includes(phone))
     for (const phone of others) phone.send({ ...alert, event: 'updated' })
   }
 

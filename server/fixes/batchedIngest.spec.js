@@ -47,6 +47,19 @@ describe('frames that share a transaction', async () => {
     assert.deepEqual([openAlerts.length, lastFix.transport], [1, 'sms'])
   })
 
+  it('tell referents of a first fix that follows the press', async () => {
+    const { beacon, wearer } = await addCrew(server)
+
+    await Promise.all([
+      ingest(beacon, PRESS),
+      ingest(beacon, { sequence: 2, fixes: [fixAt('12:00')] })
+    ])
+
+    const [alert] = (await beacon.seenBy(wearer)).openAlerts
+    const { deliveries } = (await wearer.get(`/alerts/${alert.id}`)).body
+    assert.equal(deliveries.at(-1).occasion, 'firstFix')
+  })
+
   it('lose no alarm to a frame that makes the transaction fail', async () => {
     const { beacon, wearer } = await addCrew(server)
     const { beacon: broken } = await addCrew(server)

@@ -56,11 +56,10 @@ async function actOnReports(tx, arrivals) {
   const beacons = arrivals.map(({ beacon }) => beacon)
   const stored = await storeReports(tx.db, { fixes, beacons, now })
 
+  const idsInAlert = new Set(stored.filter(row => row.hasOpenAlert).map(row => row.id))
   for (const { beaconId, verdict } of verdicts) {
-    const { hasOpenAlert } = stored.find(({ id }) => id === beaconId)
-    if (hasOpenAlert || verdict.alarm || verdict.firstFixOutsideZone) {
-      await raiseAlerts(tx, beaconId, verdict)
-    }
+    if (verdict.alarm || verdict.firstFixOutsideZone) idsInAlert.add(beaconId)
+    if (idsInAlert.has(beaconId)) await raiseAlerts(tx, beaconId, verdict)
   }
 }
 

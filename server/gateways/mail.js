@@ -1,12 +1,14 @@
 import nodemailer from 'nodemailer'
 
+import { JOBS_AT_ONCE } from '../db/worker.js'
 import { GATEWAY_TIMEOUT_MS, GatewayError } from './GatewayError.js'
 
 export function createMailGateway(config) {
   const transport = nodemailer.createTransport({
     url: config.SMTP_URL,
     pool: true,
-    maxConnections: 10,
+    // A mail that had to wait for a connection could outlast its job, and so go twice.
+    maxConnections: JOBS_AT_ONCE,
     // The job queue does the retrying.
     maxRequeues: 0,
     connectionTimeout: GATEWAY_TIMEOUT_MS,
