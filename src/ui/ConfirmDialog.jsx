@@ -6,10 +6,7 @@ import { Button, Dialog, Portal, Text } from 'react-native-paper'
 import { useStyles } from '../styles/useStyles'
 import Notice from './Notice'
 
-/**
- * Shown for as long as it is rendered. `problem` says why the last confirmation failed.
- * A field inside takes `defaultValue`: a portal renders late, so `value` would make the cursor jump.
- */
+/** Shown for as long as it is rendered. `problem` says why the last confirmation failed. */
 export default function ConfirmDialog({
   title,
   text,

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 
 import { useConfirmEmailMutation, useSaveProfileMutation } from '../../store/api'
 import { selectProfile } from '../../store/cache'
-import { ActionButton, Field, Notice } from '../../ui'
+import { ActionButton, Notice } from '../../ui'
 import RequestDialog from './RequestDialog'
 import RequestProblem from './RequestProblem'
 
@@ -32,24 +32,22 @@ function CodeDialog({ email, onClose }) {
   const { t } = useTranslation()
   const [confirmEmail] = useConfirmEmailMutation()
   const [saveProfile, resending] = useSaveProfileMutation()
-  const [code, setCode] = useState('')
+  const codeField = {
+    label: t('emailCode.label'),
+    hint: resending.isSuccess && t('emailCode.resent'),
+    inputMode: 'numeric',
+    autoComplete: 'one-time-code'
+  }
 
   return (
     <RequestDialog
       title={t('emailCode.title')}
       text={t('emailCode.text', { email })}
       confirmLabel={t('common.confirm')}
-      send={() => confirmEmail(code)}
+      field={codeField}
+      send={confirmEmail}
       onClose={onClose}
     >
-      <Field
-        label={t('emailCode.label')}
-        hint={resending.isSuccess && t('emailCode.resent')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        defaultValue={code}
-        onChangeText={setCode}
-      />
       <ActionButton
         tone="tonal"
         label={t('emailCode.resend')}

@@ -11,6 +11,8 @@ export default memo(function BeaconList({ beacons }) {
 
   return (
     <PageList
+      // FlashList can throw when it measures a card that has just left the list.
+      key={beacons.length}
       data={[...pinned, ...others]}
       renderItem={({ item }) => <BeaconCard beacon={item} />}
       contentContainerStyle={styles.list}

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useRenameBeaconMutation, useUnlinkBeaconMutation } from '../../../store/api'
-import { Field, InfoRow, Notice, Section } from '../../../ui'
+import { InfoRow, Notice, Section } from '../../../ui'
 import RequestDialog from '../../components/RequestDialog'
 import TransferDialog from './TransferDialog'
 
@@ -43,17 +43,15 @@ export default function OwnerTools({ beacon, members }) {
 function RenameDialog({ beacon, onClose }) {
   const { t } = useTranslation()
   const [renameBeacon] = useRenameBeaconMutation()
-  const [name, setName] = useState(beacon.name)
 
   return (
     <RequestDialog
       title={t('people.rename')}
       confirmLabel={t('common.save')}
-      send={() => renameBeacon({ beaconId: beacon.id, name })}
+      field={{ label: t('addBeacon.name.label'), value: beacon.name }}
+      send={name => renameBeacon({ beaconId: beacon.id, name })}
       onClose={onClose}
-    >
-      <Field label={t('addBeacon.name.label')} defaultValue={name} onChangeText={setName} />
-    </RequestDialog>
+    />
   )
 }
 
