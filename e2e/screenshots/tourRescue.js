@@ -8,7 +8,7 @@ export async function tourRescue({ signInAs, press, shoot, setNetwork }, { fleet
   await shoot('home', 'alertTypes.manual')
 
   await press('Kite bracelet')
-  await shoot('alert', 'alert.notAcknowledged')
+  await shoot('alert', 'alert.positionAt')
 
   await press('alert.notAcknowledged')
   await shoot('deliveries', 'deliveries.status.delivered')

@@ -35,7 +35,7 @@ export default function MemberRow({ beacon, member }) {
       <InfoRow
         leading={<PersonAvatar person={member} size={40} />}
         title={isMe ? t('people.you', { name }) : name}
-        text={member.email && !isMe ? `${status} · ${member.email}` : status}
+        text={member.email && !isMe ? `${status}\n${member.email}` : status}
         trailing={
           canRemove && (
             <RoundButton
