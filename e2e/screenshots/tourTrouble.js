@@ -1,4 +1,4 @@
-export async function tourTrouble({ page, restart, signInAs, press, t, shoot }) {
+export async function tourTrouble({ page, restart, signInAs, press, t, shoot, setNetwork }) {
   async function signInWhileBeacons(answer) {
     await page.unrouteAll({ behavior: 'ignoreErrors' })
     await page.route('**/api/beacons', answer)
@@ -8,7 +8,7 @@ export async function tourTrouble({ page, restart, signInAs, press, t, shoot }) 
   await signInWhileBeacons(() => {})
   await shoot('home-loading', 'common.loading')
 
-  await signInWhileBeacons(route => route.abort())
+  await setNetwork('offline')
   await shoot('home-not-loaded', 'errors.notLoaded')
 
   await signInWhileBeacons(route => route.fulfill({ json: [{ roles: [], openAlerts: [] }] }))
