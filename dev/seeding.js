@@ -3,6 +3,7 @@ import { hash, randomUUID } from 'node:crypto'
 import { DEFAULT_SETTINGS } from '../rules/settings.js'
 import { importBeacons } from '../server/beacons/importBeacons.js'
 import { linkBeacon } from '../server/beacons/linkBeacon.js'
+import { updateName, updateSettings } from '../server/beacons/queries.js'
 import { upsertMembership } from '../server/people/queries.js'
 import { BOXED_BEACON } from './samples/beacons.js'
 
@@ -40,30 +41,18 @@ export async function seedBeacon(context, { number, name, owner, settings, ...pe
   if (!owner) return beacon
 
   const { id } = await linkBeacon(context, owner.id, beacon)
-  await context.db.rows('UPDATE beacons SET name = $2 WHERE id = $1', [id, name])
+  await updateName(context.db, { beaconId: id, name })
   await seedSettings(context, id, settings)
   await seedPeople(context, id, people)
   return { ...beacon, id }
 }
 
-async function seedSettings({ db }, beaconId, changes) {
+async function seedSettings({ db, now }, beaconId, changes) {
   const settings = { ...DEFAULT_SETTINGS, ...changes }
-  await db.rows(
-    `UPDATE beacon_settings
-     SET gps_interval_min = $2, immobility_enabled = $3, share_mode = $4, zone_enabled = $5,
-         zone_lat = $6, zone_lon = $7, zone_radius_m = $8
-     WHERE beacon_id = $1`,
-    [
-      beaconId,
-      settings.gpsIntervalMin,
-      settings.immobilityEnabled,
-      settings.shareMode,
-      settings.zoneEnabled,
-      settings.zoneLat,
-      settings.zoneLon,
-      settings.zoneRadiusM
-    ]
-  )
+  await updateSettings(db, { beaconId, settings, userId: null, now: now() })
+
+  // Seeded settings count as the beacon's first, so that they are not pending.
+  await db.rows('UPDATE beacon_settings SET version = 0 WHERE beacon_id = $1', [beaconId])
 }
 
 async function seedPeople({ db, now }, beaconId, { wearer, referents = [] }) {

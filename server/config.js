@@ -1,5 +1,7 @@
 import { z } from 'zod'
 
+import { hexKey } from './beacons/sealing.js'
+
 const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])$/
 
 function addressWithTls(plainScheme) {
@@ -35,10 +37,7 @@ const signInProvider = z.object({
 /** What the operator's commands need. */
 export const storageSettings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
-  BEACON_KEYS_SECRET: z
-    .string()
-    .regex(/^[0-9a-f]{64}$/i, 'must be 64 hex digits')
-    .transform(hex => Buffer.from(hex, 'hex'))
+  BEACON_KEYS_SECRET: hexKey
 })
 
 export const serverSettings = storageSettings.extend({

@@ -24,7 +24,7 @@ export async function startFakeServer() {
 
   function answerAsSet(request, response, next) {
     const route = `${request.method} ${request.path}`
-    requests.push({ route, body: request.body, query: request.query, headers: request.headers })
+    requests.push({ route, body: request.body, headers: request.headers })
     response.set('Date', now().toUTCString())
     if (setAnswers.has(route)) setAnswers.get(route)(response)
     else next()

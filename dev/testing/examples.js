@@ -20,6 +20,11 @@ export function fixAt(time, details) {
   return { fixAt: at(time), ...position, accuracyM: 12, batteryPct: 62, moving: true, ...details }
 }
 
+/** For a fix on another day. */
+export function fixDated(isoTime) {
+  return fixAt('12:00', { fixAt: new Date(isoTime) })
+}
+
 export function exampleReport(details) {
   const status = { on: true, batteryPct: 62, settingsVersion: 0, gpsIntervalMin: 10 }
   return { sequence: 1, ...status, alarm: null, fixes: [], ...details }

@@ -13,8 +13,8 @@ export function watchInboxes(server) {
   let watched = []
 
   /** Adds an account whose phone is on the push socket. */
-  async function addPerson(displayName, details) {
-    const account = await server.addAccount({ displayName, ...details })
+  async function addPerson(displayName) {
+    const account = await server.addAccount({ displayName })
     const phone = await connectPhone(server.url, account)
     watched.push({ account, phone, takenPushes: 0 })
     return { ...account, phone }

@@ -21,7 +21,7 @@ export async function connectPhone(serverUrl, { token }, { confirms = true } = {
   function receiveLoud(message) {
     // As on a real phone, a repeat that crossed its confirmation is not shown again.
     const isRepeat = phone.loud.some(({ deliveryId }) => deliveryId === message.deliveryId)
-    if (!confirms || !isRepeat) phone.loud.push({ ...message, at: performance.now() })
+    if (!confirms || !isRepeat) phone.loud.push(message)
     if (confirms) send({ confirm: message.deliveryId })
   }
 

@@ -2,6 +2,7 @@ import { parse } from 'csv-parse/sync'
 import { z } from 'zod'
 
 import { compactLabel, parseSerial } from '../../rules/boxLabel.js'
+import { hexKey } from './sealing.js'
 
 const SEPARATORS = [',', ';', '\t']
 
@@ -11,10 +12,7 @@ const factoryRow = z.object({
     .string()
     .transform(compactLabel)
     .pipe(z.string().regex(/^[A-Z0-9]+$/, 'must be letters and digits')),
-  key: z
-    .string()
-    .regex(/^[0-9a-f]{64}$/i, 'must be 64 hex digits')
-    .transform(hex => Buffer.from(hex, 'hex')),
+  key: hexKey,
   simNumber: z
     .string()
     .transform(text => text.replace(/[\s.-]/g, '').replace(/^00/, '+'))

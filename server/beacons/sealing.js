@@ -1,8 +1,16 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto'
 
+import { z } from 'zod'
+
 const ALGORITHM = 'aes-256-gcm'
 const NONCE_BYTES = 12
 const TAG_BYTES = 16
+
+/** A key as settings and the factory file write it. */
+export const hexKey = z
+  .string()
+  .regex(/^[0-9a-f]{64}$/i, 'must be 64 hex digits')
+  .transform(hex => Buffer.from(hex, 'hex'))
 
 /** Returns the header, a nonce, the encrypted content and a tag that vouches for all three. */
 export function seal({ key, content, header = Buffer.alloc(0), nonce = randomBytes(NONCE_BYTES) }) {

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView } from 'react-native'
 import { Button, Dialog, Portal, Text } from 'react-native-paper'
 
 import { useStyles } from '../styles/useStyles'
-import Notice from './Notice'
+import Problem from './Problem'
 
 /** Shown for as long as it is rendered. `problem` says why the last confirmation failed. */
 export default function ConfirmDialog({
@@ -34,7 +34,7 @@ export default function ConfirmDialog({
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {text && <Text variant="bodyLarge">{text}</Text>}
             {children}
-            {problem && <Notice isAnnounced icon="alert-circle-outline" text={problem} />}
+            <Problem text={problem} />
           </ScrollView>
           <Dialog.Actions style={styles.actions}>
             <Button contentStyle={styles.button} onPress={() => onCancel()}>

@@ -3,12 +3,8 @@ import { it } from 'node:test'
 
 import { assertRefused } from '../../testing/assertRefused.js'
 import { addCrew } from '../../testing/crew.js'
-import { fixAt, ZONE_OF_500_M } from '../../testing/examples.js'
+import { fixAt, fixDated, ZONE_OF_500_M } from '../../testing/examples.js'
 import { describeContract } from './describeContract.js'
-
-function fixDated(time) {
-  return { ...fixAt('12:00'), fixAt: new Date(time) }
-}
 
 describeContract('fixes', server => {
   async function setUp(settings) {

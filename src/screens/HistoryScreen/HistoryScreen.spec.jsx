@@ -3,12 +3,8 @@ import { screen } from '@testing-library/react-native'
 
 import { passTime, press, server, waitForAnswers } from '../../../dev/testing/app'
 import { openAlertAs, openBeaconAs } from '../../../dev/testing/app/scenes'
-import { fixAt } from '../../../dev/testing/examples'
+import { fixAt, fixDated } from '../../../dev/testing/examples'
 import { MINUTE_MS } from '../../../rules/time'
-
-function fixDated(time) {
-  return { ...fixAt('12:00'), fixAt: new Date(time) }
-}
 
 async function openHistoryAs(role, report) {
   await openBeaconAs(role, { report })

@@ -6,7 +6,7 @@ import { useServices } from '../../services'
 import { useRemovePhotoMutation, useSavePhotoMutation } from '../../store/api'
 import { useStyles } from '../../styles/useStyles'
 import { describeError } from '../../tools/requestErrors'
-import { ActionButton, Notice, RoundButton } from '../../ui'
+import { ActionButton, Problem, RoundButton } from '../../ui'
 import PersonAvatar from './PersonAvatar'
 import RequestDialog from './RequestDialog'
 
@@ -50,7 +50,7 @@ export default function PhotoEditor({ profile }) {
           />
         )}
       </View>
-      {problem && <Notice isAnnounced icon="alert-circle-outline" text={problem} />}
+      <Problem text={problem} />
       {isRemoving && (
         <RequestDialog
           title={t('profile.photo.remove')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useServices } from '../../../services'
 import { useLinkBeaconMutation } from '../../../store/api'
 import { describeError } from '../../../tools/requestErrors'
-import { ActionButton, Field, Notice, Panel, SoftText } from '../../../ui'
+import { ActionButton, Field, Panel, Problem, SoftText } from '../../../ui'
 import Page from '../../components/Page'
 import PageScroll from '../../components/PageScroll'
 import RequestProblem from '../../components/RequestProblem'
@@ -60,11 +60,6 @@ function LinkProblem({ error }) {
 
   if (error.status !== ALREADY_LINKED) return <RequestProblem error={error} />
   return (
-    <Notice
-      isAnnounced
-      icon="alert-circle-outline"
-      lead={describeError(t, error)}
-      text={t('addBeacon.secondHand', { supportContact })}
-    />
+    <Problem lead={describeError(t, error)} text={t('addBeacon.secondHand', { supportContact })} />
   )
 }

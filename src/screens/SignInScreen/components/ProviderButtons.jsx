@@ -7,7 +7,7 @@ import { useServices } from '../../../services'
 import { signIn } from '../../../store/auth'
 import { useStyles } from '../../../styles/useStyles'
 import { describeError } from '../../../tools/requestErrors'
-import { ActionButton, Notice } from '../../../ui'
+import { ActionButton, Problem } from '../../../ui'
 
 export default function ProviderButtons() {
   const { t } = useTranslation()
@@ -31,7 +31,7 @@ export default function ProviderButtons() {
 
   return (
     <View style={styles.buttons}>
-      {problem && <Notice isAnnounced icon="alert-circle-outline" text={problem} />}
+      <Problem text={problem} />
       {Object.keys(signInProviders).map(provider => (
         <ActionButton
           key={provider}

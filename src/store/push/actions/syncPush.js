@@ -3,8 +3,6 @@ import { selectToken } from '../../auth'
 import { selectIsReferent } from '../../cache'
 import { notificationsChecked } from '../pushSlice'
 
-const PATH = '/me/push-token'
-
 /** Brings the background watch and the server in line with what this phone may show. */
 export function syncPush() {
   return async (dispatch, getState, { backgroundWatch, notifier, platform, push }) => {
@@ -20,9 +18,8 @@ export function syncPush() {
     }
 
     const token = await push.register(bearer)
-    if (areAllowed) {
-      dispatch(sendWithRetries({ method: 'PUT', path: PATH, body: { token, platform } }))
-    } else dispatch(sendWithRetries({ method: 'DELETE', path: PATH }))
+    const request = areAllowed ? { method: 'PUT', body: { token, platform } } : { method: 'DELETE' }
+    dispatch(sendWithRetries({ ...request, path: '/me/push-token' }))
   }
 }
 
